@@ -1,0 +1,1 @@
+"""Development entry point: local defaults, test logins, seed data and stand-ins."""

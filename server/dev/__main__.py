@@ -1,0 +1,83 @@
+"""Development commands: `python -m dev --help`."""
+
+import signal
+import subprocess
+import sys
+from collections.abc import Iterator
+from contextlib import contextmanager
+from tempfile import TemporaryDirectory
+from typing import Annotated
+
+import typer
+import uvicorn
+from alembic import command
+
+from dev.environment import SERVER_DIRECTORY, SMTP_PORT_OFFSET, apply_defaults
+from dev.provisioning import check_services, delete_namespace, load_alembic_config, migrate_database
+from dev.seed import seed_database
+from dev.smtp_sink import SmtpSink
+
+cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
+
+
+@cli.command("serve")
+def run_server(
+    host: str = "127.0.0.1",
+    port: int = 8000,
+    reload: bool = False,
+    namespace: Annotated[
+        str | None, typer.Option(help="Recreate and use a separate database with this suffix.")
+    ] = None,
+) -> None:
+    """Migrate and seed, then run the API, the Celery worker with its schedule, and an SMTP sink."""
+    apply_defaults(port, namespace)
+    check_services()
+    if namespace:
+        delete_namespace()
+    migrate_database()
+    seed_database()
+    # Exiting by exception lets the context managers stop the worker.
+    signal.signal(signal.SIGTERM, lambda *_: sys.exit())
+    with SmtpSink(port + SMTP_PORT_OFFSET), _run_worker():
+        uvicorn.run(
+            "dev.app:create_dev_app",
+            factory=True,
+            host=host,
+            port=port,
+            reload=reload,
+            reload_dirs=["linnet", "dev"] if reload else None,
+            access_log=False,
+        )
+
+
+@cli.command()
+def create_migration(revision_id: str, message: str) -> None:
+    """Generate a migration from the difference between the models and the last migration."""
+    apply_defaults(api_port=8000, namespace="migration")
+    check_services()
+    delete_namespace()
+    migrate_database()
+    command.revision(load_alembic_config(), message, autogenerate=True, rev_id=revision_id)
+    delete_namespace()
+
+
+@contextmanager
+def _run_worker() -> Iterator[None]:
+    with TemporaryDirectory() as schedule_directory:
+        worker = subprocess.Popen(
+            [
+                *(sys.executable, "-m", "celery", "--quiet", "--app", "linnet.worker", "worker"),
+                *("--pool", "threads", "--concurrency", "2", "--loglevel", "warning"),
+                *("--beat", "--schedule", f"{schedule_directory}/schedule"),
+            ],
+            cwd=SERVER_DIRECTORY,
+        )
+        try:
+            yield
+        finally:
+            worker.terminate()
+            worker.wait()
+
+
+if __name__ == "__main__":
+    cli()

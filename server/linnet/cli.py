@@ -1,0 +1,17 @@
+"""Operator commands: `linnet --help`."""
+
+import json
+
+import typer
+
+from linnet.main import create_app
+from linnet.sync.restore import finish_restore
+
+app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
+app.command()(finish_restore)
+
+
+@app.command()
+def print_openapi() -> None:
+    """Print the API's OpenAPI document."""
+    print(json.dumps(create_app().openapi(), indent=2))

@@ -1,0 +1,1 @@
+"""The sync engine. docs/sync.md describes the protocol."""

@@ -1,0 +1,8 @@
+"""Celery entry point: `celery --app linnet.worker worker` and `celery --app linnet.worker beat`."""
+
+from celery.schedules import crontab
+
+from linnet.auth.tasks import delete_expired_credentials
+from linnet.jobs import celery_app
+
+celery_app.add_periodic_task(crontab(minute="0"), delete_expired_credentials.s())
