@@ -20,6 +20,13 @@ from dev.smtp_sink import SmtpSink
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 
 
+@cli.command("check")
+def check_connections() -> None:
+    """Check that PostgreSQL and Redis are reachable."""
+    apply_defaults(api_port=8000)
+    check_services()
+
+
 @cli.command("serve")
 def run_server(
     host: str = "127.0.0.1",
@@ -39,6 +46,7 @@ def run_server(
     # Exiting by exception lets the context managers stop the worker.
     signal.signal(signal.SIGTERM, lambda *_: sys.exit())
     with SmtpSink(port + SMTP_PORT_OFFSET), _run_worker():
+        print(f"Linnet API: http://localhost:{port}", flush=True)
         uvicorn.run(
             "dev.app:create_dev_app",
             factory=True,
@@ -46,7 +54,7 @@ def run_server(
             port=port,
             reload=reload,
             reload_dirs=["linnet", "dev"] if reload else None,
-            access_log=False,
+            log_level="warning",
         )
 
 

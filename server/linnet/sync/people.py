@@ -14,6 +14,7 @@ def list_shared_patients(session: Session, carer_id: UUID) -> list[SharedPatient
         .join(CarerGrant, CarerGrant.patient_id == Profile.owner_id)
         .where(CarerGrant.carer_id == carer_id, CarerGrant.status == GrantStatus.ACTIVE)
         .where(Profile.id == Profile.owner_id)
+        .order_by(Profile.id)
     )
     return [SharedPatient.model_validate(row) for row in rows]
 
@@ -24,5 +25,6 @@ def list_carers(session: Session, patient_id: UUID) -> list[Person]:
         select(Profile.id, Profile.display_name)
         .join(CarerGrant, CarerGrant.carer_id == Profile.owner_id)
         .where(CarerGrant.patient_id == patient_id, Profile.id == Profile.owner_id)
+        .order_by(Profile.id)
     )
     return [Person.model_validate(row) for row in rows]

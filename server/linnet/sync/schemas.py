@@ -1,7 +1,7 @@
 from typing import Annotated, Literal, Self
 from uuid import UUID
 
-from pydantic import Field, SkipValidation, StringConstraints, model_validator
+from pydantic import Field, SkipValidation, StringConstraints, WithJsonSchema, model_validator
 from typing_extensions import TypeAliasType
 
 from linnet.grants.models import Permission
@@ -25,7 +25,12 @@ from linnet.schemas import ApiModel, EpochMilliseconds
 
 MAX_PUSH_ROWS = 500
 
-DeviceId = Annotated[str, StringConstraints(pattern=r"^[a-z0-9-]{1,36}$")]
+DeviceId = Annotated[
+    str,
+    StringConstraints(pattern=r"^[a-z0-9-]{1,36}$"),
+    # As a dictionary key the pattern would become patternProperties, which the generator ignores.
+    WithJsonSchema({"type": "string"}),
+]
 RejectionCode = TypeAliasType(
     "RejectionCode", Literal["invalid_row", "forbidden", "parent_missing", "area_changed"]
 )
