@@ -1,0 +1,20 @@
+export const appointments = {
+  title: 'Appointment',
+  add: 'Add an appointment',
+  newTitle: 'New appointment',
+  editTitle: 'Edit appointment',
+  deleteTitle: 'Delete this appointment?',
+  empty: 'Add a visit, and keep its questions, letters and notes with it.',
+  comingUp: 'Coming up',
+  next: 'Next appointment',
+  noneComingUp: 'Nothing coming up',
+  fields: {
+    title: 'What is it for?',
+    startsAt: 'When',
+    location: 'Where',
+    clinician: 'Who with',
+    status: 'Status',
+    notes: 'Notes',
+  },
+  statuses: { upcoming: 'Upcoming', done: 'Done', cancelled: 'Cancelled' },
+} as const;

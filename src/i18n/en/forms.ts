@@ -1,0 +1,23 @@
+export const forms = {
+  optional: 'Optional',
+  choose: 'Choose',
+  chooseDate: 'Choose a date',
+  chooseTime: 'Choose a time',
+  date: 'Date',
+  time: 'Time',
+  checkFields: 'Something above needs another look.',
+  validation: {
+    required: 'Please fill this in.',
+    chooseOne: 'Please choose one.',
+    tooLong: 'This is too long. The most it can be is {{maximum}} characters.',
+    tooMany: 'You can have up to {{maximum}}.',
+    tooFew: 'Please add at least {{minimum}}.',
+    tooHigh: 'The most this can be is {{maximum}}.',
+    tooLow: 'The least this can be is {{minimum}}.',
+    wholeNumber: 'Please enter a whole number.',
+    number: 'Please enter a number.',
+    email: 'That does not look like an e-mail address. Please check it.',
+    endBeforeStart: 'The end date cannot be before the start date.',
+    invalid: 'Please check this.',
+  },
+} as const;

@@ -1,0 +1,23 @@
+export const medications = {
+  title: 'Medication',
+  add: 'Add a medication',
+  newTitle: 'New medication',
+  editTitle: 'Edit medication',
+  deleteTitle: 'Delete this medication?',
+  empty: 'Add what you take, and Home will list each day’s doses.',
+  current: 'Current',
+  past: 'Past',
+  today: 'Today’s medications',
+  noneToday: 'Nothing due today',
+  addTime: 'Add a time',
+  timeNumber: 'Time {{number}}',
+  doseHint: 'Copy it from the label, for example 500 mg.',
+  fields: {
+    name: 'Name',
+    dose: 'Dose',
+    schedule: 'Times',
+    startDate: 'Start date',
+    endDate: 'End date',
+    instructions: 'Instructions',
+  },
+} as const;

@@ -1,0 +1,18 @@
+export const records = {
+  saved: 'Saved',
+  deleted: 'Deleted',
+  draftRestored: 'We kept what you were writing.',
+  startAgain: 'Start again',
+  discardDraft: {
+    title: 'Start again?',
+    message: 'What you have written here will be removed.',
+  },
+  leave: {
+    title: 'This is not saved yet',
+    message: 'You can keep it as a draft and finish it later.',
+    keepDraft: 'Keep as a draft',
+    discard: 'Discard',
+    keepEditing: 'Keep editing',
+  },
+  deleteMessage: 'Its files will be deleted too. This cannot be undone.',
+} as const;
