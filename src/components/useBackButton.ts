@@ -1,0 +1,14 @@
+import { useEffect } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** Makes Android's back button call onPress instead of navigating, unless onPress is null. */
+export function useBackButton(onPress: (() => void) | null): void {
+  useEffect(() => {
+    if (!onPress || Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onPress();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onPress]);
+}

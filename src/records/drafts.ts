@@ -1,0 +1,74 @@
+import { and, eq, type SQL } from 'drizzle-orm';
+
+import type { TableName } from '@/api/generated/types.gen';
+import { attachments } from '@/db/schema/attachments';
+import { drafts } from '@/db/schema/drafts';
+import type { Store } from '@/db/store';
+import type { RecordContent } from '@/db/tables';
+
+export interface Draft<Table extends TableName = TableName, Values = unknown> {
+  tableName: Table;
+  key: string;
+  recordId: string;
+  formValues: Values;
+  baseContent: RecordContent<Table> | null;
+}
+
+type DraftIdentity = Pick<Draft, 'tableName' | 'key' | 'recordId'>;
+
+export async function getDraft<Table extends TableName, Values>(
+  store: Store,
+  tableName: Table,
+  key: string,
+): Promise<Draft<Table, Values> | undefined> {
+  const [draft] = await store.db
+    .select()
+    .from(drafts)
+    .where(matchDraft(store, tableName, key));
+  return draft as Draft<Table, Values> | undefined;
+}
+
+export async function saveDraft<Table extends TableName>(
+  { db, ownerId }: Store,
+  draft: Draft<Table>,
+): Promise<void> {
+  const row = { ...draft, ownerId, updatedAt: Date.now() };
+  await db
+    .insert(drafts)
+    .values(row)
+    .onConflictDoUpdate({ target: [drafts.ownerId, drafts.tableName, drafts.key], set: row });
+}
+
+/** Call once the draft's record is saved. Its attachments then start to sync. */
+export async function completeDraft(store: Store, draft: DraftIdentity): Promise<void> {
+  await store.db.delete(drafts).where(matchDraft(store, draft.tableName, draft.key));
+  await store.db
+    .update(attachments)
+    .set({ syncState: 'local' })
+    .where(matchDraftAttachments(store, draft));
+}
+
+export async function discardDraft(store: Store, draft: DraftIdentity): Promise<void> {
+  await store.db.delete(drafts).where(matchDraft(store, draft.tableName, draft.key));
+  await store.db.delete(attachments).where(matchDraftAttachments(store, draft));
+}
+
+export async function hasDraftAttachments(store: Store, draft: DraftIdentity): Promise<boolean> {
+  const rows = await store.db
+    .select({ id: attachments.id })
+    .from(attachments)
+    .where(matchDraftAttachments(store, draft));
+  return rows.length > 0;
+}
+
+function matchDraft({ ownerId }: Store, tableName: TableName, key: string): SQL | undefined {
+  return and(eq(drafts.ownerId, ownerId), eq(drafts.tableName, tableName), eq(drafts.key, key));
+}
+
+function matchDraftAttachments({ ownerId }: Store, { recordId }: DraftIdentity): SQL | undefined {
+  return and(
+    eq(attachments.ownerId, ownerId),
+    eq(attachments.parentId, recordId),
+    eq(attachments.syncState, 'draft'),
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import type { z } from 'zod';
+
+import type { TableName } from '@/api/generated/types.gen';
+import type { Store } from '@/db/store';
+import type { RecordContent } from '@/db/tables';
+
+export interface EditorState<Table extends TableName, Values extends FieldValues> {
+  form: UseFormReturn<Values, unknown, RecordContent<Table>>;
+  /** Fixed before a new record is saved, so that attachments and questions can refer to it. */
+  recordId: string;
+  isNew: boolean;
+}
+
+export interface RecordEditorProps<Table extends TableName, Values extends FieldValues> {
+  table: Table;
+  /** Absent for a new record. */
+  recordId?: string;
+  /** Separates the drafts of new records in one table, such as entries of different trackers. */
+  draftKey?: string;
+  title: string;
+  /** The question that confirms deletion. Without it the editor has no Delete button. */
+  deleteTitle?: string;
+  /** Validates the form's values, which must be JSON, and converts them to the record's content. */
+  schema: z.ZodType<RecordContent<Table>, Values>;
+  getInitialValues(content: RecordContent<Table> | null): NoInfer<Values>;
+  /** Further writes, in the transaction that saves the record. */
+  afterSave?(store: Store, content: RecordContent<Table>, values: NoInfer<Values>): Promise<void>;
+  children(editor: EditorState<Table, NoInfer<Values>>): ReactNode;
+}
