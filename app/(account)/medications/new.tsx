@@ -1,0 +1,1 @@
+export { MedicationEditorScreen as default } from '@/medications/screens/MedicationEditorScreen';

@@ -1,0 +1,1 @@
+export { QuestionEditorScreen as default } from '@/questions/screens/QuestionEditorScreen';

@@ -1,0 +1,1 @@
+export { TreatmentEditorScreen as default } from '@/treatments/screens/TreatmentEditorScreen';

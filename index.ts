@@ -1,0 +1,9 @@
+import { createDeviceServices } from '@/services/device';
+import { registerApp } from '@/shell/registerApp';
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl) {
+  throw new Error('EXPO_PUBLIC_API_URL must be set when the app is bundled');
+}
+
+registerApp(async () => createDeviceServices(apiUrl));

@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+
+import { AppointmentRow } from '@/appointments/components/AppointmentRow';
+import { listAppointments } from '@/appointments/repository';
+import { toCalendarDate } from '@/dates/calendar';
+import { useNow } from '@/dates/useNow';
+import { formatDate } from '@/i18n/format';
+import { usePagedQuery } from '@/records/usePagedQuery';
+
+import { DiaryList } from './DiaryList';
+
+export function AppointmentList() {
+  const { t } = useTranslation('appointments');
+  const today = toCalendarDate(useNow());
+  const pages = usePagedQuery(['appointments', today], (store, limit) =>
+    listAppointments(store, today, limit),
+  );
+  return (
+    <DiaryList
+      tab="appointments"
+      pages={pages}
+      getGroupTitle={({ startsAt }) =>
+        toCalendarDate(startsAt) >= today ? t('comingUp') : formatDate(startsAt, 'monthYear')
+      }
+      renderItem={(appointment) => <AppointmentRow appointment={appointment} />}
+    />
+  );
+}

@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+
+import { MedicationRow } from '@/medications/components/MedicationRow';
+import { listMedications } from '@/medications/repository';
+import { usePagedQuery } from '@/records/usePagedQuery';
+
+import { DiaryList } from './DiaryList';
+
+export function MedicationList() {
+  const { t } = useTranslation('medications');
+  const pages = usePagedQuery(['medications'], listMedications);
+  return (
+    <DiaryList
+      tab="medications"
+      pages={pages}
+      getGroupTitle={({ active }) => (active ? t('current') : t('past'))}
+      renderItem={(medication) => <MedicationRow medication={medication} />}
+    />
+  );
+}

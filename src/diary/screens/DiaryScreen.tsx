@@ -1,0 +1,74 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/EmptyState';
+import { IconButton } from '@/components/IconButton';
+import { Column } from '@/components/Layout';
+import { TabHeader } from '@/components/screen/headers';
+import { Screen } from '@/components/screen/Screen';
+import { ScreenFrame } from '@/components/screen/ScreenFrame';
+import { SegmentedControl } from '@/components/SegmentedControl';
+import { usePatient } from '@/session/PatientContext';
+import { spacing } from '@/theme/tokens';
+
+import { AppointmentList } from '../components/AppointmentList';
+import { MedicationList } from '../components/MedicationList';
+import { QuestionList } from '../components/QuestionList';
+import { TreatmentList } from '../components/TreatmentList';
+import { DIARY_TABS, type DiaryTab } from '../tabs';
+
+const LISTS = {
+  treatments: TreatmentList,
+  appointments: AppointmentList,
+  medications: MedicationList,
+  questions: QuestionList,
+};
+
+export function DiaryScreen() {
+  const { t } = useTranslation(['diary', 'common']);
+  const patient = usePatient();
+  const [selectedTab, setSelectedTab] = useState<DiaryTab>('appointments');
+  const readableTabs = DIARY_TABS.filter(patient.canRead);
+  const tab = readableTabs.includes(selectedTab) ? selectedTab : readableTabs[0];
+
+  if (!tab) {
+    return (
+      <Screen header={<TabHeader title={t('common:tabs.diary')} />}>
+        <EmptyState
+          icon="lock-outline"
+          tone="muted"
+          title={t('notShared.title')}
+          message={t('notShared.message')}
+        />
+      </Screen>
+    );
+  }
+
+  const List = LISTS[tab];
+  return (
+    <ScreenFrame
+      header={
+        <TabHeader title={t('common:tabs.diary')}>
+          {patient.canWrite(tab) && (
+            <IconButton
+              icon="plus"
+              variant="filled"
+              label={t('common:add')}
+              onPress={() => router.push(`/${tab}/new`)}
+            />
+          )}
+        </TabHeader>
+      }
+    >
+      <Column style={{ paddingHorizontal: spacing.lg, paddingBottom: spacing.sm }}>
+        <SegmentedControl
+          options={readableTabs.map((value) => ({ value, label: t(`tabs.${value}`) }))}
+          value={tab}
+          onChange={setSelectedTab}
+        />
+      </Column>
+      <List key={patient.id} />
+    </ScreenFrame>
+  );
+}
