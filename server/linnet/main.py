@@ -7,12 +7,20 @@ from fastapi import FastAPI
 from pydantic.alias_generators import to_camel
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
+from linnet.accounts.router import router as accounts_router
+from linnet.attachments.router import router as attachments_router
 from linnet.auth.router import router as auth_router
+from linnet.benefits.router import router as benefits_router
+from linnet.conditions.router import router as conditions_router
 from linnet.errors import ErrorBody, register_error_handlers
+from linnet.fitbit.router import router as fitbit_router
+from linnet.grants.router import router as grants_router
 from linnet.health import router as health_router
 from linnet.schemas import MEGABYTE
 from linnet.settings import get_settings
+from linnet.share_links.router import router as share_links_router
 from linnet.sync.router import router as sync_router
+from linnet.trials.router import router as trials_router
 
 MAX_BODY_BYTES = 4 * MEGABYTE
 
@@ -37,7 +45,15 @@ def create_app() -> FastAPI:
     )
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
     register_error_handlers(app)
+    app.include_router(accounts_router)
+    app.include_router(attachments_router)
     app.include_router(auth_router)
+    app.include_router(benefits_router)
+    app.include_router(conditions_router)
+    app.include_router(fitbit_router)
+    app.include_router(grants_router)
     app.include_router(health_router)
+    app.include_router(share_links_router)
     app.include_router(sync_router)
+    app.include_router(trials_router)
     return app

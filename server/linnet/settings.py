@@ -19,6 +19,9 @@ class Settings(BaseSettings):
     attachment_storage_url: str
     code_request_limit_per_address: str = "5 per 15 minutes"
     code_request_limit_per_client: str = "60 per hour"
+    trial_feed_url: str | None = None
+    fitbit_client_id: str | None = None
+    fitbit_client_secret: SecretStr | None = None
 
 
 @cache

@@ -1,0 +1,3 @@
+import type { DeviceAuthentication } from '@/services/deviceAuthentication';
+
+export const deviceAuthentication: DeviceAuthentication = {};

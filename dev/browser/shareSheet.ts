@@ -1,0 +1,9 @@
+import type { ShareSheet } from '@/services/shareSheet';
+
+/** Text goes to the clipboard, and a file is downloaded. */
+export const shareSheet: ShareSheet = {
+  shareText: (text) => navigator.clipboard.writeText(text),
+  async shareFile(uri) {
+    Object.assign(document.createElement('a'), { href: uri, download: '' }).click();
+  },
+};

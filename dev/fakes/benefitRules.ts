@@ -1,0 +1,5 @@
+import type { BenefitRules } from '@/services/benefitRules';
+
+export function createFakeBenefitRules(): BenefitRules {
+  return {};
+}

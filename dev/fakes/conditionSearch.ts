@@ -1,0 +1,5 @@
+import type { ConditionSearch } from '@/services/conditionSearch';
+
+export function createFakeConditionSearch(): ConditionSearch {
+  return {};
+}

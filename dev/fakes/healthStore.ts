@@ -1,0 +1,5 @@
+import type { HealthStore } from '@/services/healthStore';
+
+export function createFakeHealthStore(): HealthStore {
+  return {};
+}

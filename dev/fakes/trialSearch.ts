@@ -1,0 +1,5 @@
+import type { TrialSearch } from '@/services/trialSearch';
+
+export function createFakeTrialSearch(): TrialSearch {
+  return {};
+}

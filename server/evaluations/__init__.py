@@ -1,0 +1,1 @@
+"""Commands that score a guidance tool against a labelled file."""

@@ -1,0 +1,3 @@
+import type { BenefitRules } from '@/services/benefitRules';
+
+export const httpBenefitRules: BenefitRules = {};

@@ -1,0 +1,3 @@
+import type { ConditionSearch } from '@/services/conditionSearch';
+
+export const httpConditionSearch: ConditionSearch = {};

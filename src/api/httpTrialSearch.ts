@@ -1,0 +1,3 @@
+import type { TrialSearch } from '@/services/trialSearch';
+
+export const httpTrialSearch: TrialSearch = {};

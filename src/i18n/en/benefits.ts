@@ -1,0 +1,3 @@
+export const benefits = {
+  title: 'Benefits check',
+} as const;

@@ -1,0 +1,3 @@
+export const dataExport = {
+  title: 'Export your data',
+} as const;

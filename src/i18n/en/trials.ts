@@ -1,0 +1,3 @@
+export const trials = {
+  title: 'Clinical trials',
+} as const;

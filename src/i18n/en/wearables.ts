@@ -1,0 +1,3 @@
+export const wearables = {
+  title: 'Connections',
+} as const;

@@ -1,0 +1,3 @@
+import type { DeviceAuthentication } from '../deviceAuthentication';
+
+export const deviceAuthentication: DeviceAuthentication = {};

@@ -1,0 +1,3 @@
+import type { HealthStore } from '../healthStore';
+
+export const healthStore: HealthStore = {};

@@ -1,0 +1,1 @@
+export type TrialSearch = object;

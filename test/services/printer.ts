@@ -1,0 +1,5 @@
+import type { Printer } from '@/services/printer';
+
+export function createMockPrinter(): jest.Mocked<Printer> {
+  return { printHtml: jest.fn(), sharePdf: jest.fn() };
+}
