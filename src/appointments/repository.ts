@@ -1,51 +1,71 @@
-import { and, desc, eq, gte, lt } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, gte, lt, ne, type SQL } from 'drizzle-orm';
 
 import { type CalendarDate, toLocalDateTime } from '@/dates/calendar';
 import { appointments } from '@/db/schema/appointments';
 import type { Store } from '@/db/store';
 import type { StoredRecord } from '@/db/tables';
+import { type LinkCounts, selectLinkCounts } from '@/questions/linkCounts';
+import { matchUpcomingAppointments } from '@/questions/queries';
 
 export type Appointment = StoredRecord<'appointments'>;
+export type ListedAppointment = Appointment & LinkCounts;
 
-/** Those from today onwards, soonest first, then earlier ones, latest first. */
+const SUGGESTION_SAMPLE_SIZE = 300;
+
+/** Those from today onwards that are not done, soonest first, then the rest, latest first. */
 export async function listAppointments(
-  { db, ownerId }: Store,
+  store: Store,
   today: CalendarDate,
   limit: number,
-): Promise<Appointment[]> {
+): Promise<(ListedAppointment & { isComingUp: boolean })[]> {
+  const { startsAt, status } = appointments;
   const startOfToday = toLocalDateTime(today).getTime();
-  const isOwned = eq(appointments.ownerId, ownerId);
-  const future = await db
-    .select()
-    .from(appointments)
-    .where(and(isOwned, gte(appointments.startsAt, startOfToday)))
-    .orderBy(appointments.startsAt)
+  const isFromToday = gte(startsAt, startOfToday);
+  const comingUp = await selectAppointments(store, and(isFromToday, ne(status, 'done')))
+    .orderBy(startsAt)
     .limit(limit);
-  const past = await db
-    .select()
-    .from(appointments)
-    .where(and(isOwned, lt(appointments.startsAt, startOfToday)))
-    .orderBy(desc(appointments.startsAt))
-    .limit(limit - future.length);
-  return [...future, ...past];
+  const justDone = await selectAppointments(store, and(isFromToday, eq(status, 'done')))
+    .orderBy(desc(startsAt))
+    .limit(limit - comingUp.length);
+  const past = await selectAppointments(store, lt(startsAt, startOfToday))
+    .orderBy(desc(startsAt))
+    .limit(limit - comingUp.length - justDone.length);
+  return [...comingUp, ...justDone, ...past].map((appointment, index) => ({
+    ...appointment,
+    isComingUp: index < comingUp.length,
+  }));
 }
 
-/** An appointment stays next for its whole day, because clinics run late. */
 export async function getNextAppointment(
-  { db, ownerId }: Store,
+  store: Store,
   today: CalendarDate,
-): Promise<Appointment | null> {
-  const [appointment] = await db
-    .select()
-    .from(appointments)
-    .where(
-      and(
-        eq(appointments.ownerId, ownerId),
-        gte(appointments.startsAt, toLocalDateTime(today).getTime()),
-        eq(appointments.status, 'upcoming'),
-      ),
-    )
+): Promise<ListedAppointment | null> {
+  const [appointment] = await selectAppointments(store, matchUpcomingAppointments(store, today))
     .orderBy(appointments.startsAt)
     .limit(1);
   return appointment ?? null;
+}
+
+/** The distinct values of field in the latest appointments, latest first. */
+export async function listRecentValues(
+  { db, ownerId }: Store,
+  field: 'location' | 'clinician',
+): Promise<string[]> {
+  const rows = await db
+    .select({ value: appointments[field] })
+    .from(appointments)
+    .where(eq(appointments.ownerId, ownerId))
+    .orderBy(desc(appointments.startsAt))
+    .limit(SUGGESTION_SAMPLE_SIZE);
+  return [...new Set(rows.flatMap(({ value }) => value ?? []))];
+}
+
+function selectAppointments({ db, ownerId }: Store, condition: SQL | undefined) {
+  return db
+    .select({
+      ...getTableColumns(appointments),
+      ...selectLinkCounts(appointments, 'appointmentId'),
+    })
+    .from(appointments)
+    .where(and(eq(appointments.ownerId, ownerId), condition));
 }

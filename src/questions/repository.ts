@@ -1,40 +1,70 @@
-import { and, desc, eq, gte, or } from 'drizzle-orm';
-
-import { getToday, toLocalDateTime } from '@/dates/calendar';
-import { appointments } from '@/db/schema/appointments';
-import { questions } from '@/db/schema/questions';
+import type { QuestionContent } from '@/api/generated/types.gen';
+import { createId } from '@/db/ids';
+import { saveRecord, updateRecord } from '@/db/records';
 import type { Store } from '@/db/store';
 import type { StoredRecord } from '@/db/tables';
 
+import { listAppointmentQuestions } from './queries';
+
 export type Question = StoredRecord<'questions'>;
 
-const MAX_APPOINTMENT_CHOICES = 60;
+type NewQuestion = Pick<QuestionContent, 'text'> & Partial<QuestionContent>;
 
-/** Unanswered ones first, each group newest first. */
-export function listQuestions({ db, ownerId }: Store, limit: number): Promise<Question[]> {
-  return db
-    .select()
-    .from(questions)
-    .where(eq(questions.ownerId, ownerId))
-    .orderBy(questions.answered, desc(questions.createdAt))
-    .limit(limit);
+/** By default a question is unanswered, unlinked and last in its list. */
+export function buildQuestionContent(question: NewQuestion): QuestionContent {
+  return {
+    answered: false,
+    answer: null,
+    appointmentId: null,
+    parentType: null,
+    parentId: null,
+    trialId: null,
+    sortOrder: Date.now(),
+    ...question,
+  };
 }
 
-/** The appointments at which a question can be asked: future ones, and selectedId. */
-export function listAppointmentChoices(
-  { db, ownerId }: Store,
-  selectedId: string | null,
-): Promise<StoredRecord<'appointments'>[]> {
-  const isFuture = and(
-    gte(appointments.startsAt, toLocalDateTime(getToday()).getTime()),
-    eq(appointments.status, 'upcoming'),
-  );
-  return db
-    .select()
-    .from(appointments)
-    .where(
-      and(eq(appointments.ownerId, ownerId), or(isFuture, eq(appointments.id, selectedId ?? ''))),
-    )
-    .orderBy(appointments.startsAt)
-    .limit(MAX_APPOINTMENT_CHOICES);
+/** Replaces any question that already has id. text has at most 1,000 characters. */
+export function addQuestion(store: Store, question: NewQuestion, id = createId()): Promise<void> {
+  return saveRecord(store, 'questions', id, buildQuestionContent(question));
+}
+
+/** Swaps a question with its neighbour in the list of appointmentId. */
+export async function moveQuestion(
+  store: Store,
+  appointmentId: string,
+  questionId: string,
+  offset: -1 | 1,
+): Promise<void> {
+  const items = await listAppointmentQuestions(store, appointmentId);
+  const questions = items.map((item) => item.question);
+  const sortOrders = questions.map((question) => question.sortOrder);
+  const oldIndex = questions.findIndex((question) => question.id === questionId);
+  if (oldIndex === -1 || !questions[oldIndex + offset]) return;
+  questions.splice(oldIndex + offset, 0, ...questions.splice(oldIndex, 1));
+
+  // Reusing the values writes only two rows, unless equal values have to be separated.
+  let sortOrder = -Infinity;
+  for (const [index, question] of questions.entries()) {
+    sortOrder = Math.max(sortOrders[index]!, sortOrder + 1);
+    if (sortOrder !== question.sortOrder) {
+      await updateRecord(store, 'questions', question.id, { sortOrder });
+    }
+  }
+}
+
+/** Moves the unanswered questions of one appointment to another. */
+export async function carryQuestionsForward(
+  store: Store,
+  sourceId: string,
+  targetId: string,
+): Promise<void> {
+  for (const { question } of await listAppointmentQuestions(store, sourceId)) {
+    if (question.answered) continue;
+    const hasOrigin = question.parentId !== null || question.trialId !== null;
+    await updateRecord(store, 'questions', question.id, {
+      appointmentId: targetId,
+      ...(!hasOrigin && { parentType: 'appointment', parentId: sourceId }),
+    });
+  }
 }

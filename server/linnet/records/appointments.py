@@ -1,4 +1,5 @@
 from enum import StrEnum
+from uuid import UUID
 
 from sqlalchemy import BigInteger
 from sqlalchemy.orm import Mapped, mapped_column
@@ -20,6 +21,8 @@ class AppointmentContent(ApiModel):
     clinician: ShortText | None
     notes: LongText | None
     status: AppointmentStatus
+    # Shared by the appointments that were created together as repeats.
+    series_id: UUID | None = None
 
 
 class Appointment(SyncedModel):
@@ -32,3 +35,4 @@ class Appointment(SyncedModel):
     clinician: Mapped[str | None]
     notes: Mapped[str | None]
     status: Mapped[AppointmentStatus]
+    series_id: Mapped[UUID | None]

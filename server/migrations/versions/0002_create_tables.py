@@ -48,6 +48,7 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("series_id", sa.Uuid(), nullable=True),
         sa.Column("author_id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.BigInteger(), nullable=False),
         sa.Column("updated_at", sa.BigInteger(), nullable=False),

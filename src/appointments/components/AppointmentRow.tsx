@@ -3,20 +3,24 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ListRow';
 import { formatTime, joinDetails } from '@/i18n/format';
+import { formatLinkCounts } from '@/questions/linkCounts';
+import { isUpcoming } from '@/questions/links';
 import { SyncBadge } from '@/sync/components/SyncBadge';
 
-import type { Appointment } from '../repository';
+import type { ListedAppointment } from '../repository';
 import { DateTile } from './DateTile';
 
-export function AppointmentRow({ appointment }: { appointment: Appointment }) {
+export function AppointmentRow({ appointment }: { appointment: ListedAppointment }) {
   const { t } = useTranslation('appointments');
   const { id, title, startsAt, location, status } = appointment;
-  const isUpcoming = status === 'upcoming';
   return (
     <ListRow
-      leading={<DateTile instant={startsAt} tone={isUpcoming ? 'blue' : 'muted'} />}
+      leading={<DateTile instant={startsAt} tone={isUpcoming(appointment) ? 'blue' : 'muted'} />}
       title={title}
-      subtitle={joinDetails(isUpcoming ? formatTime(startsAt) : t(`statuses.${status}`), location)}
+      subtitle={joinDetails(
+        status === 'upcoming' ? formatTime(startsAt) : t(`statuses.${status}`),
+        formatLinkCounts(appointment) || location,
+      )}
       onPress={() => router.push(`/appointments/${id}`)}
     >
       <SyncBadge record={appointment} />

@@ -1,16 +1,21 @@
+import { differenceInCalendarDays } from 'date-fns';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { Badge } from '@/components/Badge';
 import { ListCard } from '@/components/Card';
 import { IconTile } from '@/components/IconTile';
+import { WrapRow } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
 import { Section } from '@/components/Section';
-import type { CalendarDate } from '@/dates/calendar';
+import { type CalendarDate, toLocalDateTime } from '@/dates/calendar';
+import { formatDate, formatTime, joinDetails } from '@/i18n/format';
 import { useLocalQuery } from '@/session/localData';
 import { usePatient } from '@/session/PatientContext';
+import { spacing } from '@/theme/tokens';
 
-import { getNextAppointment } from '../repository';
-import { AppointmentRow } from './AppointmentRow';
+import { getNextAppointment, type ListedAppointment } from '../repository';
+import { DateTile } from './DateTile';
 
 export function NextAppointmentSection({ today }: { today: CalendarDate }) {
   const { t } = useTranslation('appointments');
@@ -23,7 +28,7 @@ export function NextAppointmentSection({ today }: { today: CalendarDate }) {
     <Section title={t('next')}>
       <ListCard>
         {appointment ? (
-          <AppointmentRow appointment={appointment} />
+          <NextAppointmentRow appointment={appointment} today={today} />
         ) : (
           <ListRow
             leading={<IconTile icon="calendar-outline" tone="blue" />}
@@ -34,5 +39,40 @@ export function NextAppointmentSection({ today }: { today: CalendarDate }) {
         )}
       </ListCard>
     </Section>
+  );
+}
+
+interface NextAppointmentRowProps {
+  appointment: ListedAppointment;
+  today: CalendarDate;
+}
+
+function NextAppointmentRow({ appointment, today }: NextAppointmentRowProps) {
+  const { t } = useTranslation(['appointments', 'questions']);
+  const { id, title, startsAt, location, questionCount, fileCount } = appointment;
+  const dayOffset = differenceInCalendarDays(startsAt, toLocalDateTime(today));
+  const day = [t('today'), t('tomorrow')][dayOffset] ?? formatDate(startsAt, 'weekday');
+  return (
+    <ListRow
+      leading={<DateTile instant={startsAt} tone="blue" />}
+      title={title}
+      subtitle={joinDetails(`${day} ${formatTime(startsAt)}`, location)}
+      onPress={() => router.push(`/appointments/${id}`)}
+    >
+      {questionCount + fileCount > 0 && (
+        <WrapRow style={{ marginTop: spacing.sm }}>
+          {questionCount > 0 && (
+            <Badge
+              tone="amber"
+              icon="comment-question-outline"
+              label={t('questions:questionCount', { count: questionCount })}
+            />
+          )}
+          {fileCount > 0 && (
+            <Badge icon="paperclip" label={t('questions:fileCount', { count: fileCount })} />
+          )}
+        </WrapRow>
+      )}
+    </ListRow>
   );
 }

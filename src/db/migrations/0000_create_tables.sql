@@ -14,11 +14,13 @@ CREATE TABLE `appointments` (
 	`clinician` text,
 	`notes` text,
 	`status` text NOT NULL,
+	`seriesId` text,
 	PRIMARY KEY(`ownerId`, `id`)
 );
 --> statement-breakpoint
 CREATE INDEX `appointments_syncState` ON `appointments` (`syncState`,`ownerId`);--> statement-breakpoint
 CREATE INDEX `appointments_startsAt` ON `appointments` (`ownerId`,`startsAt`);--> statement-breakpoint
+CREATE INDEX `appointments_seriesId` ON `appointments` (`ownerId`,`seriesId`,`startsAt`);--> statement-breakpoint
 CREATE TABLE `attachments` (
 	`ownerId` text NOT NULL,
 	`id` text NOT NULL,
@@ -255,7 +257,7 @@ CREATE TABLE `questions` (
 --> statement-breakpoint
 CREATE INDEX `questions_syncState` ON `questions` (`syncState`,`ownerId`);--> statement-breakpoint
 CREATE INDEX `questions_answered` ON `questions` (`ownerId`,`answered`,`createdAt`);--> statement-breakpoint
-CREATE INDEX `questions_appointmentId` ON `questions` (`ownerId`,`appointmentId`);--> statement-breakpoint
+CREATE INDEX `questions_appointmentId` ON `questions` (`ownerId`,`appointmentId`,`sortOrder`);--> statement-breakpoint
 CREATE INDEX `questions_parentId` ON `questions` (`ownerId`,`parentId`);--> statement-breakpoint
 CREATE TABLE `savedTrials` (
 	`ownerId` text NOT NULL,

@@ -14,9 +14,11 @@ export const appointments = sqliteTable(
     clinician: text(),
     notes: text(),
     status: text().$type<AppointmentStatus>().notNull(),
+    seriesId: text(),
   },
   (table) => [
     ...createSyncIndexes('appointments', table),
     index('appointments_startsAt').on(table.ownerId, table.startsAt),
+    index('appointments_seriesId').on(table.ownerId, table.seriesId, table.startsAt),
   ],
 );

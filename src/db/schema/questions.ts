@@ -20,7 +20,7 @@ export const questions = sqliteTable(
   (table) => [
     ...createSyncIndexes('questions', table),
     index('questions_answered').on(table.ownerId, table.answered, table.createdAt),
-    index('questions_appointmentId').on(table.ownerId, table.appointmentId),
+    index('questions_appointmentId').on(table.ownerId, table.appointmentId, table.sortOrder),
     index('questions_parentId').on(table.ownerId, table.parentId),
   ],
 );

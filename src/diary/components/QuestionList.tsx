@@ -1,20 +1,37 @@
 import { useTranslation } from 'react-i18next';
 
+import { toCalendarDate } from '@/dates/calendar';
+import { useNow } from '@/dates/useNow';
 import { QuestionRow } from '@/questions/components/QuestionRow';
-import { listQuestions } from '@/questions/repository';
+import { formatAppointment } from '@/questions/links';
+import { listQuestions } from '@/questions/queries';
 import { usePagedQuery } from '@/records/usePagedQuery';
+import { usePatient } from '@/session/PatientContext';
 
 import { DiaryList } from './DiaryList';
 
 export function QuestionList() {
   const { t } = useTranslation('questions');
-  const pages = usePagedQuery(['questions'], listQuestions);
+  const today = toCalendarDate(useNow());
+  const pages = usePagedQuery(['questions', today], (store, limit) =>
+    listQuestions(store, today, limit),
+  );
+  // Without access to appointments, every unanswered question reads as unplanned.
+  const unplannedTitle = usePatient().canRead('appointments') ? t('noAppointment') : t('open');
   return (
     <DiaryList
       tab="questions"
       pages={pages}
-      getGroupTitle={({ answered }) => (answered ? t('answered') : t('open'))}
-      renderItem={(question) => <QuestionRow question={question} />}
+      getGroupTitle={({ group, appointment }) => {
+        if (group === 'planned') return formatAppointment(appointment!);
+        return group === 'unplanned' ? unplannedTitle : t('answered');
+      }}
+      renderItem={(item) => (
+        <QuestionRow
+          item={item}
+          omittedLink={item.group === 'planned' ? 'appointment' : undefined}
+        />
+      )}
     />
   );
 }

@@ -8,6 +8,8 @@ export const appointments = {
   comingUp: 'Coming up',
   next: 'Next appointment',
   noneComingUp: 'Nothing coming up',
+  today: 'Today',
+  tomorrow: 'Tomorrow',
   fields: {
     title: 'What is it for?',
     startsAt: 'When',
