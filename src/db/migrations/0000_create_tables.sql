@@ -183,10 +183,12 @@ CREATE TABLE `medications` (
 	`asNeeded` integer NOT NULL,
 	`instructions` text,
 	`active` integer NOT NULL,
+	`stoppedAt` integer,
 	PRIMARY KEY(`ownerId`, `id`)
 );
 --> statement-breakpoint
 CREATE INDEX `medications_syncState` ON `medications` (`syncState`,`ownerId`);--> statement-breakpoint
+CREATE INDEX `medications_finalEndDate` ON `medications` (`ownerId`,(phases ->> '$[#-1].endDate'));--> statement-breakpoint
 CREATE TABLE `carers` (
 	`id` text PRIMARY KEY NOT NULL,
 	`displayName` text

@@ -1,8 +1,12 @@
-import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { sql } from 'drizzle-orm';
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { MedicationPhase } from '@/api/generated/types.gen';
 
 import { createSyncIndexes, syncColumns } from './syncedTable';
+
+/** The endDate of a medication's last phase: null if it is open-ended. */
+export const finalEndDate = sql<string | null>`(phases ->> '$[#-1].endDate')`;
 
 export const medications = sqliteTable(
   'medications',
@@ -13,6 +17,10 @@ export const medications = sqliteTable(
     asNeeded: integer({ mode: 'boolean' }).notNull(),
     instructions: text(),
     active: integer({ mode: 'boolean' }).notNull(),
+    stoppedAt: integer(),
   },
-  (table) => createSyncIndexes('medications', table),
+  (table) => [
+    ...createSyncIndexes('medications', table),
+    index('medications_finalEndDate').on(table.ownerId, finalEndDate),
+  ],
 );
