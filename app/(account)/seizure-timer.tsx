@@ -1,0 +1,1 @@
+export { SeizureTimerScreen as default } from '@/trackers/screens/SeizureTimerScreen';

@@ -1,0 +1,1 @@
+export { TrackerEditorScreen as default } from '@/trackers/screens/TrackerEditorScreen';

@@ -1,0 +1,15 @@
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/EmptyState';
+import { StackHeader } from '@/components/screen/headers';
+import { Screen } from '@/components/screen/Screen';
+
+/** Replaces an editor that a carer's grant does not allow. */
+export function ReadOnlyScreen({ title, message }: { title: string; message: string }) {
+  const { t } = useTranslation('trackers');
+  return (
+    <Screen header={<StackHeader title={title} dismissal="close" />}>
+      <EmptyState icon="lock-outline" tone="muted" title={t('readOnly.title')} message={message} />
+    </Screen>
+  );
+}
