@@ -9,13 +9,11 @@ from uuid import UUID
 from pydantic.alias_generators import to_camel
 from pydantic_core import to_json
 from sqlalchemy import (
-    ARRAY,
     JSON,
     ColumnElement,
     Insert,
     Text,
     Uuid,
-    any_,
     bindparam,
     cast,
     delete,
@@ -132,4 +130,6 @@ def _group_ids(keys: Iterable[RowKey]) -> dict[TableName, set[UUID]]:
 
 
 def _match_ids(model: type[SyncedModel], owner_id: UUID, ids: set[UUID]) -> ColumnElement[bool]:
-    return (model.owner_id == owner_id) & (model.id == any_(literal(list(ids), ARRAY(Uuid))))
+    # psycopg binds one JSON string several times faster than an array of UUIDs.
+    id_texts = func.json_array_elements_text(cast(literal(to_json(ids).decode()), JSON))
+    return (model.owner_id == owner_id) & model.id.in_(select(cast(id_texts, Uuid)))
