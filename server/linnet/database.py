@@ -9,7 +9,7 @@ from fastapi import Depends
 from sqlalchemy import DateTime, Engine, Enum, MetaData, Text, create_engine, make_url
 from sqlalchemy.orm import DeclarativeBase, Session
 
-from linnet.settings import get_settings
+from linnet.settings import DatabaseSettings
 
 _AFTER_COMMIT_KEY = "after_commit_callbacks"
 
@@ -38,7 +38,7 @@ class Base(DeclarativeBase):
 
 @cache
 def get_engine() -> Engine:
-    url = make_url(get_settings().database_url).set(drivername="postgresql+psycopg")
+    url = make_url(DatabaseSettings().database_url).set(drivername="postgresql+psycopg")
     # hide_parameters keeps health text out of logged exceptions.
     return create_engine(url, pool_size=10, pool_pre_ping=True, hide_parameters=True)
 

@@ -4,12 +4,17 @@ from pydantic import AnyUrl, Field, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
-class Settings(BaseSettings):
-    """Read from the environment variables of the same names. See docs/deployment.md."""
+class DatabaseSettings(BaseSettings):
+    """All that migrations and operator commands need."""
 
     model_config = SettingsConfigDict(hide_input_in_errors=True, env_ignore_empty=True)
 
     database_url: str
+
+
+class Settings(DatabaseSettings):
+    """Read from the environment variables of the same names. See docs/deployment.md."""
+
     redis_url: str
     redis_key_prefix: str = "linnet"
     secret_key: SecretStr = Field(min_length=32)
