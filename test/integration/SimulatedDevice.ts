@@ -32,10 +32,10 @@ export class SimulatedDevice {
     this.api = createHttpSyncApi(client);
   }
 
-  static async signIn(email: string) {
+  static async signIn(email: string, apiUrl = process.env.TEST_API_URL!) {
     // The server may close an idle connection while a test blocks the event loop.
     const client = createClient({ headers: { Connection: 'close' } });
-    configureApiClient(process.env.TEST_API_URL!, client);
+    configureApiClient(apiUrl, client);
     const { accountId } = await authenticateClient(client, email);
     const database = await openDatabase(await openMemoryConnection());
     const store = { db: database.db, ownerId: accountId, accountId, deviceId: createId() };
