@@ -8,6 +8,7 @@ test('acceptance 2: Home lists both of today’s doses', async ({ page }) => {
   await openTab(page, 'Medications');
   await pressButton(page, 'Add');
   await fillField(page, 'Name', 'Levetiracetam');
+  await page.getByRole('radio', { name: 'Every day' }).click();
   await fillField(page, 'Dose', '500 mg');
   await pickDate(page, 'Add a time', '08:00');
   await pickDate(page, 'Add a time', '20:00');

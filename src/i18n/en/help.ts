@@ -10,7 +10,7 @@ export const help = {
   seizurePlan: { title: 'My seizure plan', empty: 'No plan added yet' },
   allergies: { title: 'My allergies', empty: 'Nothing added yet' },
   medications: { title: 'Current medications', empty: 'Nothing added yet' },
-  ownDetails: 'The details below are about you, {{name}}, not the person you care for.',
+  ownDetails: 'The details below are about you, not the person you care for.',
   notShared:
     '{{name}}’s care team, seizure plan and allergies are not on this phone. Look under Get help on their phone.',
   addDetails: 'Add my details',

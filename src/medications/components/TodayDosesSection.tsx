@@ -1,51 +1,64 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { ListCard } from '@/components/Card';
+import { Button } from '@/components/Button';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { Section } from '@/components/Section';
-import type { CalendarDate } from '@/dates/calendar';
-import { formatTime, joinDetails } from '@/i18n/format';
-import { useLocalQuery } from '@/session/localData';
+import { QueryState } from '@/components/states';
+import { addCalendarDays, toCalendarDate } from '@/dates/calendar';
 import { usePatient } from '@/session/PatientContext';
 
-import { listActiveMedications } from '../repository';
-import { listScheduledDoses } from '../schedule';
+import { describeProgress } from '../descriptions';
+import { isOverdue, listDoses } from '../doses';
+import { useRecentDoseRecords } from '../useRecentDoseRecords';
+import { CyclePrompt } from './CyclePrompt';
+import { DoseList } from './DoseList';
 
-export function TodayDosesSection({ today }: { today: CalendarDate }) {
+export function TodayDosesSection({ now }: { now: number }) {
   const { t } = useTranslation('medications');
-  const canAdd = usePatient().canWrite('medications');
-  const { data: medications } = useLocalQuery(['activeMedications'], listActiveMedications);
-  if (!medications) return null;
-
-  const doses = medications
-    .flatMap((medication) =>
-      listScheduledDoses(medication, today).map((dose) => ({ ...dose, medication })),
-    )
-    .sort((first, second) => first.time.localeCompare(second.time));
-  const icon = <IconTile icon="pill" tone="plum" />;
+  const canWrite = usePatient().canWrite('medications');
+  const today = toCalendarDate(now);
   return (
-    <Section title={t('today')}>
-      <ListCard>
-        {doses.map(({ medication, dose, time }) => (
-          <ListRow
-            key={`${medication.id}/${time}`}
-            leading={icon}
-            title={`${medication.name} ${dose}`}
-            subtitle={joinDetails(formatTime(time), medication.instructions)}
-            onPress={() => router.push(`/medications/${medication.id}`)}
-          />
-        ))}
-        {doses.length === 0 && (
-          <ListRow
-            leading={icon}
-            title={t('noneToday')}
-            subtitle={canAdd ? t('add') : null}
-            onPress={canAdd ? () => router.push('/medications/new') : undefined}
-          />
-        )}
-      </ListCard>
-    </Section>
+    <QueryState query={useRecentDoseRecords(today)}>
+      {(records) => {
+        const doses = listDoses(records, today);
+        const lastNightDoses = listDoses(records, addCalendarDays(today, -1)).filter(
+          (dose) => !isOverdue(dose, now),
+        );
+        return (
+          <>
+            {canWrite &&
+              records.medications.map((medication) => (
+                <CyclePrompt key={medication.id} medication={medication} today={today} />
+              ))}
+            {lastNightDoses.length > 0 && (
+              <Section title={t('lastNight')}>
+                <DoseList doses={lastNightDoses} now={now} />
+              </Section>
+            )}
+            <Section title={t('today')} accessory={describeProgress(doses, now)}>
+              <DoseList doses={doses} now={now}>
+                {doses.length === 0 && (
+                  <ListRow
+                    leading={<IconTile icon="pill" tone="plum" />}
+                    title={t('noneToday')}
+                    subtitle={canWrite ? t('add') : null}
+                    onPress={canWrite ? () => router.push('/medications/new') : undefined}
+                  />
+                )}
+                <Button
+                  label={t('days.link')}
+                  icon="calendar-week"
+                  variant="plain"
+                  isCompact
+                  onPress={() => router.push('/doses')}
+                />
+              </DoseList>
+            </Section>
+          </>
+        );
+      }}
+    </QueryState>
   );
 }

@@ -1,26 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
-import type { MedicationContent } from '@/api/generated/types.gen';
-import { zMedicationContent, zMedicationPhase } from '@/api/generated/zod.gen';
-import { getToday } from '@/dates/calendar';
-import { DateField } from '@/forms/DateField';
 import { FormCard } from '@/forms/FormCard';
 import { TextField } from '@/forms/TextField';
-import { checkDateOrder } from '@/forms/validation';
+import { RecordAttachments } from '@/questions/components/RecordAttachments';
 import { RecordEditor } from '@/records/editor/RecordEditor';
 
-import { TimesField } from '../components/TimesField';
-
-const phaseSchema = zMedicationPhase
-  .extend({ schedule: zMedicationPhase.shape.schedule.min(1) })
-  .superRefine(checkDateOrder);
-const medicationSchema = zMedicationContent.extend({ phases: z.array(phaseSchema) });
-
-function buildNewMedication(): MedicationContent {
-  const phase = { dose: '', schedule: [], startDate: getToday(), endDate: null, weekdays: null };
-  return { name: '', phases: [phase], asNeeded: false, instructions: null, active: true };
-}
+import { getInitialValues } from '../editor/formValues';
+import { medicationSchema } from '../editor/medicationSchema';
+import { ScheduleFields } from '../editor/ScheduleFields';
+import { SchedulePreview } from '../editor/SchedulePreview';
 
 export function MedicationEditorScreen({ medicationId }: { medicationId?: string }) {
   const { t } = useTranslation('medications');
@@ -31,37 +19,30 @@ export function MedicationEditorScreen({ medicationId }: { medicationId?: string
       title={medicationId ? t('editTitle') : t('newTitle')}
       deleteTitle={t('deleteTitle')}
       schema={medicationSchema}
-      getInitialValues={(content) => content ?? buildNewMedication()}
+      getInitialValues={getInitialValues}
     >
-      {({ form: { control } }) => (
+      {({ form, recordId, isNew }) => (
         <>
           <FormCard>
-            <TextField control={control} name="name" label={t('fields.name')} autoCorrect={false} />
             <TextField
-              control={control}
-              name="phases.0.dose"
-              label={t('fields.dose')}
-              hint={t('doseHint')}
-              autoCapitalize="none"
+              control={form.control}
+              name="name"
+              label={t('fields.name')}
               autoCorrect={false}
             />
-            <TimesField control={control} name="phases.0.schedule" label={t('fields.schedule')} />
           </FormCard>
+          <ScheduleFields form={form} />
           <FormCard>
-            <DateField control={control} name="phases.0.startDate" label={t('fields.startDate')} />
-            <DateField
-              control={control}
-              name="phases.0.endDate"
-              label={t('fields.endDate')}
-              isOptional
-            />
             <TextField
-              control={control}
+              control={form.control}
               name="instructions"
               label={t('fields.instructions')}
+              hint={t('editor.instructionsHint')}
               isOptional
             />
           </FormCard>
+          <SchedulePreview control={form.control} />
+          <RecordAttachments parentType="medication" parentId={recordId} canEdit isDraft={isNew} />
         </>
       )}
     </RecordEditor>

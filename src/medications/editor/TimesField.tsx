@@ -27,7 +27,7 @@ export function TimesField<Values extends FieldValues, Output>({
           <DateInput
             key={time}
             mode="time"
-            label={t('timeNumber', { number: index + 1 })}
+            label={t('editor.timeNumber', { number: index + 1 })}
             value={time}
             onChange={(newTime) => setTimes([...otherTimes, newTime])}
             onClear={() => setTimes(otherTimes)}
@@ -35,7 +35,7 @@ export function TimesField<Values extends FieldValues, Output>({
         );
       })}
       <Button
-        label={t('addTime')}
+        label={t('editor.addTime')}
         icon="plus"
         variant="tinted"
         isCompact
@@ -44,7 +44,7 @@ export function TimesField<Values extends FieldValues, Output>({
       {isAdding && (
         <DatePickerDialog
           mode="time"
-          label={t('addTime')}
+          label={t('editor.addTime')}
           value={times.length === 0 ? '08:00' : '20:00'}
           onChange={(time) => setTimes([...times, time])}
           onClose={() => setIsAdding(false)}

@@ -1,0 +1,1 @@
+export { DosesScreen as default } from '@/medications/screens/DosesScreen';

@@ -1,0 +1,1 @@
+export { HelpEditorScreen as default } from '@/help/HelpEditorScreen';

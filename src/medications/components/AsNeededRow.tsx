@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { IconTile } from '@/components/IconTile';
+import { ListRow } from '@/components/ListRow';
+import { Notice } from '@/components/Notice';
+import { Sheet } from '@/components/overlays/Sheet';
+import { toCalendarDate } from '@/dates/calendar';
+import { useLocalQuery } from '@/session/localData';
+import { usePatient } from '@/session/PatientContext';
+
+import { describeLastTaken, getMedicationTitle } from '../descriptions';
+import { getLastTakenAt } from '../doseRepository';
+import { buildAsNeededDose } from '../doses';
+import type { Medication } from '../repository';
+import { useDoseActions } from '../useDoseActions';
+import { TakenAtForm } from './TakenAtForm';
+
+interface AsNeededRowProps {
+  medication: Medication;
+  now: number;
+  onPress?(): void;
+}
+
+export function AsNeededRow({ medication, now, onPress }: AsNeededRowProps) {
+  const { t } = useTranslation('medications');
+  const canRecord = usePatient().canWrite('medications');
+  const { takeDoses } = useDoseActions();
+  const [isRecording, setIsRecording] = useState(false);
+  const { data: lastTakenAt } = useLocalQuery(['lastTakenAt', medication.id], (store) =>
+    getLastTakenAt(store, medication.id),
+  );
+  const today = toCalendarDate(now);
+  const title = getMedicationTitle(medication, today);
+  const lastTakenText = lastTakenAt === undefined ? '' : describeLastTaken(lastTakenAt, today);
+
+  function takeDose(takenAt: number) {
+    setIsRecording(false);
+    takeDoses([buildAsNeededDose(medication, takenAt)], takenAt);
+  }
+
+  return (
+    <>
+      <ListRow
+        leading={<IconTile icon="medical-bag" tone="plum" />}
+        title={title}
+        subtitle={lastTakenText}
+        onPress={onPress}
+        trailing={
+          canRecord && (
+            <Button
+              label={t('asNeeded.record')}
+              accessibilityLabel={t('asNeeded.recordLabel', { title })}
+              variant="tinted"
+              isCompact
+              onPress={() => setIsRecording(true)}
+            />
+          )
+        }
+      />
+      {isRecording && (
+        <Sheet title={title} onClose={() => setIsRecording(false)}>
+          {!!medication.instructions && <AppText>{medication.instructions}</AppText>}
+          <Notice tone="plum" icon="history" message={lastTakenText} />
+          <TakenAtForm
+            defaultTakenAt={now}
+            actions={[{ label: t('dose.take'), onSubmit: takeDose }]}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}
