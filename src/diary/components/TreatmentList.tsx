@@ -1,4 +1,7 @@
-import { formatDate } from '@/i18n/format';
+import { useTranslation } from 'react-i18next';
+
+import { toCalendarDate } from '@/dates/calendar';
+import { useNow } from '@/dates/useNow';
 import { usePagedQuery } from '@/records/usePagedQuery';
 import { TreatmentRow } from '@/treatments/components/TreatmentRow';
 import { listTreatments } from '@/treatments/repository';
@@ -6,12 +9,16 @@ import { listTreatments } from '@/treatments/repository';
 import { DiaryList } from './DiaryList';
 
 export function TreatmentList() {
-  const pages = usePagedQuery(['treatments'], listTreatments);
+  const { t } = useTranslation('treatments');
+  const today = toCalendarDate(useNow());
+  const pages = usePagedQuery(['treatments', today], (store, limit) =>
+    listTreatments(store, today, limit),
+  );
   return (
     <DiaryList
       tab="treatments"
       pages={pages}
-      getGroupTitle={({ startDate }) => formatDate(startDate, 'monthYear')}
+      getGroupTitle={({ period }) => t(`periods.${period}`)}
       renderItem={(treatment) => <TreatmentRow treatment={treatment} />}
     />
   );

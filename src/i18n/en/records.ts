@@ -1,6 +1,8 @@
 export const records = {
   saved: 'Saved',
   deleted: 'Deleted',
+  deletedWithoutQuestions: 'Deleted. Its questions are still in your Diary.',
+  questionsKept: 'Your questions are still in your Diary.',
   draftRestored: 'We kept what you were writing.',
   startAgain: 'Start again',
   discardDraft: {
@@ -14,5 +16,5 @@ export const records = {
     discard: 'Discard',
     keepEditing: 'Keep editing',
   },
-  deleteMessage: 'Its files will be deleted too. This cannot be undone.',
+  deleteMessage: 'Any attached files will be deleted too. This cannot be undone.',
 } as const;

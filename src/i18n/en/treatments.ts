@@ -5,6 +5,7 @@ export const treatments = {
   editTitle: 'Edit treatment',
   deleteTitle: 'Delete this treatment?',
   empty: 'Keep surgery, radiotherapy and chemotherapy here, with their dates.',
+  periods: { current: 'Current', planned: 'Coming up', past: 'Past' },
   fields: {
     kind: 'Kind',
     title: 'Name',

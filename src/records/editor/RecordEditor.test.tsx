@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { sql } from 'drizzle-orm';
 
+import { getToday } from '@/dates/calendar';
 import { createId } from '@/db/ids';
 import { saveRecord } from '@/db/records';
 import { listTreatments } from '@/treatments/repository';
@@ -35,7 +36,7 @@ describe('a new record', () => {
     await pressControl('Save');
 
     await screen.findByText('Saved');
-    expect(await listTreatments(device.store, 10)).toMatchObject([
+    expect(await listTreatments(device.store, getToday(), 10)).toMatchObject([
       { title: 'Biopsy', notes: null },
     ]);
   });
@@ -105,13 +106,13 @@ describe('an existing record', () => {
     await pressControl('Delete');
 
     await screen.findByText('Deleted');
-    expect(await listTreatments(device.store, 10)).toEqual([]);
+    expect(await listTreatments(device.store, getToday(), 10)).toEqual([]);
   });
 
   it('is kept when deletion is cancelled', async () => {
     await pressControl('Cancel');
 
     await screen.findByText('Edit treatment');
-    expect(await listTreatments(device.store, 10)).toHaveLength(1);
+    expect(await listTreatments(device.store, getToday(), 10)).toHaveLength(1);
   });
 });

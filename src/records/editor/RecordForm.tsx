@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -14,7 +13,9 @@ import type { RecordContent } from '@/db/tables';
 import { useLocalMutation } from '@/session/localData';
 
 import { completeDraft, discardDraft } from '../drafts';
-import { deleteRecordWithAttachments, saveEdit } from '../repository';
+import { hasLinkedQuestions, unlinkQuestions } from '../linkedQuestions';
+import { saveEdit } from '../repository';
+import { DeleteButton } from './DeleteButton';
 import type { RecordEditorProps } from './types';
 import { useDraftForm } from './useDraftForm';
 import type { InitialDraft } from './useInitialDraft';
@@ -31,6 +32,7 @@ export function RecordForm<Table extends TableName, Values extends FieldValues>(
   table,
   title,
   deleteTitle,
+  deleteChoices,
   schema,
   afterSave,
   children,
@@ -45,13 +47,14 @@ export function RecordForm<Table extends TableName, Values extends FieldValues>(
 
   const saveMutation = useLocalMutation(async (store, content: RecordContent<Table>) => {
     await saveEdit(store, table, recordId, baseContent, content);
-    await afterSave?.(store, content, form.getValues());
+    await afterSave?.(store, content, form.getValues(), draft);
     await completeDraft(store, draft);
   });
-  const discardMutation = useLocalMutation((store) => discardDraft(store, draft));
-  const deleteMutation = useLocalMutation(async (store) => {
+  const discardMutation = useLocalMutation(async (store) => {
     await discardDraft(store, draft);
-    await deleteRecordWithAttachments(store, table, recordId);
+    const hasQuestions = isNew && (await hasLinkedQuestions(store, recordId));
+    if (hasQuestions) await unlinkQuestions(store, recordId);
+    return hasQuestions;
   });
 
   const submitForm = form.handleSubmit((content) =>
@@ -62,6 +65,15 @@ export function RecordForm<Table extends TableName, Values extends FieldValues>(
       },
     }),
   );
+
+  function discardChanges(onDiscarded: () => void) {
+    discardMutation.mutate(undefined, {
+      onSuccess(hasQuestions) {
+        if (hasQuestions) showToast(t('questionsKept'));
+        onDiscarded();
+      },
+    });
+  }
 
   async function closeEditor() {
     const choice = hasChanges
@@ -76,7 +88,7 @@ export function RecordForm<Table extends TableName, Values extends FieldValues>(
         })
       : 'discard';
     if (choice === 'keepDraft') goBack();
-    if (choice === 'discard') discardMutation.mutate(undefined, { onSuccess: goBack });
+    if (choice === 'discard') discardChanges(goBack);
   }
 
   async function restartEditor() {
@@ -85,23 +97,7 @@ export function RecordForm<Table extends TableName, Values extends FieldValues>(
       message: t('discardDraft.message'),
       confirmLabel: t('startAgain'),
     });
-    if (isConfirmed) discardMutation.mutate(undefined, { onSuccess: () => onRestart() });
-  }
-
-  async function confirmDeletion(question: string) {
-    const isConfirmed = await confirmDestructiveAction({
-      title: question,
-      message: t('deleteMessage'),
-      confirmLabel: t('common:delete'),
-    });
-    if (!isConfirmed) return;
-    deleteMutation.mutate(undefined, {
-      onSuccess() {
-        showToast(t('deleted'));
-        // The screen beneath usually shows the deleted record.
-        router.dismissAll();
-      },
-    });
+    if (isConfirmed) discardChanges(onRestart);
   }
 
   return (
@@ -131,13 +127,7 @@ export function RecordForm<Table extends TableName, Values extends FieldValues>(
       )}
       {children({ form, recordId, isNew })}
       {!isNew && !!deleteTitle && (
-        <Button
-          label={t('common:delete')}
-          icon="trash-can-outline"
-          variant="plain"
-          tone="red"
-          onPress={() => confirmDeletion(deleteTitle)}
-        />
+        <DeleteButton draft={draft} title={deleteTitle} choices={deleteChoices} />
       )}
     </Screen>
   );

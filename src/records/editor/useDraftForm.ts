@@ -7,6 +7,7 @@ import { createResolver } from '@/forms/validation';
 import { useLocalQuery, useStore } from '@/session/localData';
 
 import { hasDraftAttachments, saveDraft } from '../drafts';
+import { hasLinkedQuestions } from '../linkedQuestions';
 import type { InitialDraft } from './useInitialDraft';
 
 /** A form that stores every change as a draft, so that terminating the app loses nothing. */
@@ -19,18 +20,20 @@ export function useDraftForm<Table extends TableName, Values extends FieldValues
     defaultValues: draft.formValues as DefaultValues<Values>,
     resolver: createResolver(schema),
   });
-  const hasAttachments =
-    useLocalQuery(['hasDraftAttachments', draft.recordId], (store) =>
-      hasDraftAttachments(store, draft),
-    ).data ?? false;
+  const { data: hasChildren = false } = useLocalQuery(
+    ['hasDraftChildren', draft.recordId],
+    async (store) =>
+      (await hasDraftAttachments(store, draft)) ||
+      (draft.baseContent === null && (await hasLinkedQuestions(store, draft.recordId))),
+  );
 
   const { getValues, subscribe } = form;
   useEffect(() => {
     const storeDraft = () => void saveDraft(store, { ...draft, formValues: getValues() });
-    // Attachments are found again through the draft's recordId, even if nothing was typed.
-    if (hasAttachments) storeDraft();
+    // Files and questions are found again through the draft's recordId, even if nothing was typed.
+    if (hasChildren) storeDraft();
     return subscribe({ formState: { values: true }, callback: storeDraft });
-  }, [store, draft, hasAttachments, getValues, subscribe]);
+  }, [store, draft, hasChildren, getValues, subscribe]);
 
-  return { form, hasChanges: form.formState.isDirty || isRestored || hasAttachments };
+  return { form, hasChanges: form.formState.isDirty || isRestored || hasChildren };
 }

@@ -11,6 +11,8 @@ import { useStore } from '@/session/localData';
 import { type Draft, getDraft } from '../drafts';
 import type { RecordEditorProps } from './types';
 
+export const NEW_DRAFT_KEY = 'new';
+
 export interface InitialDraft<Table extends TableName, Values> {
   draft: Draft<Table, Values>;
   isRestored: boolean;
@@ -23,7 +25,7 @@ export interface InitialDraft<Table extends TableName, Values> {
 export function useInitialDraft<Table extends TableName, Values extends FieldValues>({
   table,
   recordId,
-  draftKey = 'new',
+  draftKey,
   getInitialValues,
 }: Pick<
   RecordEditorProps<Table, Values>,
@@ -35,7 +37,7 @@ export function useInitialDraft<Table extends TableName, Values extends FieldVal
     staleTime: Infinity,
     gcTime: 0,
     async queryFn() {
-      const key = recordId ?? draftKey;
+      const key = [recordId, draftKey].filter(Boolean).join('/') || NEW_DRAFT_KEY;
       const storedDraft = await getDraft<Table, Values>(store, table, key);
       if (storedDraft) return { draft: storedDraft, isRestored: true };
 

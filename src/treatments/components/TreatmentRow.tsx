@@ -2,10 +2,12 @@ import { router } from 'expo-router';
 
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
-import { formatDateRange } from '@/i18n/format';
+import { joinDetails } from '@/i18n/format';
+import { formatLinkCounts } from '@/questions/linkCounts';
 import { SyncBadge } from '@/sync/components/SyncBadge';
 
-import type { Treatment } from '../repository';
+import { formatTreatmentDates } from '../formatTreatmentDates';
+import type { ListedTreatment } from '../repository';
 
 const KIND_ICONS = {
   surgery: 'hospital-box-outline',
@@ -14,12 +16,17 @@ const KIND_ICONS = {
   other: 'medical-bag',
 } as const;
 
-export function TreatmentRow({ treatment }: { treatment: Treatment }) {
+export function TreatmentRow({ treatment }: { treatment: ListedTreatment }) {
   return (
     <ListRow
-      leading={<IconTile icon={KIND_ICONS[treatment.kind]} />}
+      leading={
+        <IconTile
+          icon={KIND_ICONS[treatment.kind]}
+          tone={treatment.period === 'past' ? 'muted' : 'accent'}
+        />
+      }
       title={treatment.title}
-      subtitle={formatDateRange(treatment.startDate, treatment.endDate)}
+      subtitle={joinDetails(formatTreatmentDates(treatment), formatLinkCounts(treatment))}
       onPress={() => router.push(`/treatments/${treatment.id}`)}
     >
       <SyncBadge record={treatment} />

@@ -8,6 +8,7 @@ import { DateField } from '@/forms/DateField';
 import { FormCard } from '@/forms/FormCard';
 import { TextField } from '@/forms/TextField';
 import { checkDateOrder } from '@/forms/validation';
+import { RecordAttachments } from '@/questions/components/RecordAttachments';
 import { RecordEditor } from '@/records/editor/RecordEditor';
 
 const treatmentSchema = zTreatmentContent.superRefine(checkDateOrder);
@@ -31,7 +32,7 @@ export function TreatmentEditorScreen({ treatmentId }: { treatmentId?: string })
       schema={treatmentSchema}
       getInitialValues={(content) => content ?? buildNewTreatment()}
     >
-      {({ form: { control } }) => (
+      {({ form: { control }, recordId, isNew }) => (
         <>
           <FormCard>
             <ChoiceField
@@ -55,6 +56,7 @@ export function TreatmentEditorScreen({ treatmentId }: { treatmentId?: string })
               multiline
             />
           </FormCard>
+          <RecordAttachments parentType="treatment" parentId={recordId} canEdit isDraft={isNew} />
         </>
       )}
     </RecordEditor>
