@@ -1,11 +1,12 @@
-import { and, eq, getTableColumns, inArray, type SQL, sql } from 'drizzle-orm';
-import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { and, eq, inArray, type SQL } from 'drizzle-orm';
 
 import type { SyncRow, TableName } from '@/api/generated/types.gen';
 
+import { replaceRows, selectValues } from './bulk';
 import type { Db } from './database';
 import { syncColumns, type SyncState } from './schema/syncedTable';
 import { tombstones } from './schema/tombstones';
+import { indexRows } from './search/indexing';
 import { type RecordContent, type StoredRecord, SYNCED_TABLES, type SyncFields } from './tables';
 
 /** The only function that inserts into a synced table, for local writes and pulls alike. */
@@ -23,7 +24,7 @@ export async function writeRows(
 
     // A row is either in its table or in tombstones, never in both.
     if (liveRows.length > 0) {
-      await replaceRows(db, table, liveRows, { ownerId, syncState });
+      await replaceRows(db, table, flattenRows(liveRows, { ownerId, syncState }));
       await db
         .delete(tombstones)
         .where(
@@ -35,12 +36,18 @@ export async function writeRows(
         );
     }
     if (deletedRows.length > 0) {
-      await replaceRows(db, tombstones, deletedRows, { ownerId, syncState, tableName });
+      await replaceRows(
+        db,
+        tombstones,
+        flattenRows(deletedRows, { ownerId, syncState, tableName }),
+      );
       await db
         .delete(table)
         .where(and(eq(table.ownerId, ownerId), inArray(table.id, selectIds(deletedRows))));
     }
   }
+  // completeDraft indexes a draft row when its record is saved.
+  if (syncState !== 'draft') await indexRows(db, ownerId, rows);
 }
 
 export function extractContent<Table extends TableName>(
@@ -59,25 +66,10 @@ export function toSyncRow<Table extends TableName>(
   return { table, id, authorId, createdAt, updatedAt, deviceId, versions, content } as SyncRow;
 }
 
-/** Binds all rows as one JSON parameter, which is far faster than one parameter for each value. */
-async function replaceRows(
-  db: Db,
-  table: SQLiteTable,
-  rows: SyncRow[],
-  sharedValues: Record<string, string>,
-): Promise<void> {
-  const columns = Object.keys(getTableColumns(table));
-  const tuples = rows.map((row) => {
-    const values: Record<string, unknown> = { ...row.content, ...row, ...sharedValues };
-    return columns.map((column) => values[column]);
-  });
-  const columnList = sql.raw(columns.map((column) => `"${column}"`).join());
-  const valueList = sql.raw(columns.map((_, index) => `value ->> ${index}`).join());
-  await db.run(sql`
-    INSERT OR REPLACE INTO ${table} (${columnList})
-    SELECT ${valueList} FROM json_each(${JSON.stringify(tuples)})`);
+function flattenRows(rows: SyncRow[], sharedValues: Record<string, string>) {
+  return rows.map((row) => ({ ...row.content, ...row, ...sharedValues }));
 }
 
 function selectIds(rows: SyncRow[]): SQL {
-  return sql`(SELECT value FROM json_each(${JSON.stringify(rows.map((row) => row.id))}))`;
+  return selectValues(rows.map((row) => row.id));
 }

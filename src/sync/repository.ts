@@ -8,6 +8,7 @@ import { conflictCopies } from '@/db/schema/conflictCopies';
 import { pullPositions } from '@/db/schema/people';
 import type { SyncState } from '@/db/schema/syncedTable';
 import { tombstones } from '@/db/schema/tombstones';
+import { deleteOrphanedDocuments } from '@/db/search/indexing';
 import type { Store } from '@/db/store';
 import { type StoredRecord, SYNCED_TABLES, TABLE_NAMES } from '@/db/tables';
 
@@ -91,6 +92,7 @@ export async function deleteSyncedRows(db: Db, ownerId: string): Promise<void> {
   for (const table of ALL_TABLES) {
     await db.delete(table).where(matchState(table, ownerId, 'synced'));
   }
+  await deleteOrphanedDocuments(db, ownerId);
 }
 
 /** Forgets a rejected change. Pulling from 0 then brings back the server's version, if any. */
@@ -98,6 +100,7 @@ export async function discardRejectedRow({ db }: Store, row: UnsyncedRow): Promi
   for (const table of [SYNCED_TABLES[row.table], tombstones]) {
     await db.delete(table).where(matchVersion(table, row));
   }
+  await deleteOrphanedDocuments(db, row.ownerId);
   await db.update(pullPositions).set({ cursor: 0 }).where(eq(pullPositions.ownerId, row.ownerId));
 }
 

@@ -278,6 +278,26 @@ CREATE TABLE `savedTrials` (
 );
 --> statement-breakpoint
 CREATE INDEX `savedTrials_syncState` ON `savedTrials` (`syncState`,`ownerId`);--> statement-breakpoint
+CREATE TABLE `searchDocuments` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`ownerId` text NOT NULL,
+	`tableName` text NOT NULL,
+	`recordId` text NOT NULL,
+	`priority` integer NOT NULL,
+	`occurredAt` integer NOT NULL,
+	`title` text NOT NULL,
+	`body` text NOT NULL,
+	`terms` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `searchDocuments_recordId` ON `searchDocuments` (`recordId`,`ownerId`,`tableName`);--> statement-breakpoint
+CREATE INDEX `searchDocuments_order` ON `searchDocuments` (`ownerId`,`priority`,`occurredAt`);--> statement-breakpoint
+CREATE TABLE `searchTerms` (
+	`term` text NOT NULL,
+	`documentId` integer NOT NULL,
+	PRIMARY KEY(`term`, `documentId`)
+);
+--> statement-breakpoint
 CREATE TABLE `tombstones` (
 	`ownerId` text NOT NULL,
 	`id` text NOT NULL,

@@ -10,6 +10,7 @@ import { usePatient } from '@/session/PatientContext';
 import { requestSync } from '@/sync/syncStatus';
 
 import { type DiaryTab, TAB_APPEARANCE } from '../tabs';
+import { DraftNotice } from './DraftNotice';
 
 interface DiaryListProps<Item> {
   tab: DiaryTab;
@@ -27,6 +28,7 @@ export function DiaryList<Item extends { id: string }>({
     <GroupedList
       {...listProps}
       items={pages.query.data ?? []}
+      header={<DraftNotice />}
       onEndReached={pages.loadNextPage}
       onRefresh={requestSync}
       emptyState={<QueryState query={pages.query}>{() => <EmptyTab tab={tab} />}</QueryState>}

@@ -8,6 +8,7 @@ import { Column } from '@/components/Layout';
 import { TabHeader } from '@/components/screen/headers';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenFrame } from '@/components/screen/ScreenFrame';
+import { SearchField } from '@/components/SearchField';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { usePatient } from '@/session/PatientContext';
 import { spacing } from '@/theme/tokens';
@@ -16,7 +17,10 @@ import { AppointmentList } from '../components/AppointmentList';
 import { MedicationList } from '../components/MedicationList';
 import { QuestionList } from '../components/QuestionList';
 import { TreatmentList } from '../components/TreatmentList';
+import { SearchResults } from '../search/SearchResults';
 import { DIARY_TABS, type DiaryTab } from '../tabs';
+
+const MAX_SEARCH_LENGTH = 200;
 
 const LISTS = {
   treatments: TreatmentList,
@@ -29,6 +33,7 @@ export function DiaryScreen() {
   const { t } = useTranslation(['diary', 'common']);
   const patient = usePatient();
   const [selectedTab, setSelectedTab] = useState<DiaryTab>('appointments');
+  const [searchText, setSearchText] = useState('');
   const readableTabs = DIARY_TABS.filter(patient.canRead);
   const tab = readableTabs.includes(selectedTab) ? selectedTab : readableTabs[0];
 
@@ -46,11 +51,17 @@ export function DiaryScreen() {
   }
 
   const List = LISTS[tab];
+  const isSearching = searchText.trim() !== '';
   return (
     <ScreenFrame
       header={
         <TabHeader title={t('common:tabs.diary')}>
-          {patient.canWrite(tab) && (
+          <IconButton
+            icon="folder-outline"
+            label={t('allFiles')}
+            onPress={() => router.push('/files')}
+          />
+          {patient.canWrite(tab) && !isSearching && (
             <IconButton
               icon="plus"
               variant="filled"
@@ -62,13 +73,25 @@ export function DiaryScreen() {
       }
     >
       <Column style={{ paddingHorizontal: spacing.lg, paddingBottom: spacing.sm }}>
-        <SegmentedControl
-          options={readableTabs.map((value) => ({ value, label: t(`tabs.${value}`) }))}
-          value={tab}
-          onChange={setSelectedTab}
+        <SearchField
+          label={t('search.label')}
+          value={searchText}
+          maxLength={MAX_SEARCH_LENGTH}
+          onChangeText={setSearchText}
         />
+        {!isSearching && (
+          <SegmentedControl
+            options={readableTabs.map((value) => ({ value, label: t(`tables.${value}`) }))}
+            value={tab}
+            onChange={setSelectedTab}
+          />
+        )}
       </Column>
-      <List key={patient.id} />
+      {isSearching ? (
+        <SearchResults key={patient.id} searchText={searchText} />
+      ) : (
+        <List key={patient.id} />
+      )}
     </ScreenFrame>
   );
 }
