@@ -1,11 +1,18 @@
+import { httpAttachmentApi } from '@/api/httpAttachmentApi';
 import { createHttpServices } from '@/api/httpServices';
 import { databaseFiles } from '@/services/device/databaseFiles';
+import { filePicker } from '@/services/device/filePicker';
+import { imageEncoder } from '@/services/device/imageEncoder';
 import type { Services } from '@/services/types';
 
+import { audioPlayer } from './audioPlayer';
 import { DatePicker } from './DatePicker';
 import { deviceAuthentication } from './deviceAuthentication';
+import { documentViewer } from './documentViewer';
+import { fileStorage } from './fileStorage';
 import { notifications } from './notifications';
 import { printer } from './printer';
+import { recorder } from './recorder';
 import { secureStorage } from './secureStorage';
 import { shareSheet } from './shareSheet';
 import { createFakeHealthStore } from '../fakes/healthStore';
@@ -13,12 +20,19 @@ import { createFakeHealthStore } from '../fakes/healthStore';
 export function createBrowserServices(apiUrl: string): Services {
   return {
     ...createHttpServices(apiUrl),
+    attachmentApi: httpAttachmentApi,
+    audioPlayer,
     databaseFiles,
     DatePicker,
     deviceAuthentication,
+    documentViewer,
+    filePicker,
+    fileStorage,
     healthStore: createFakeHealthStore(),
+    imageEncoder,
     notifications,
     printer,
+    recorder,
     secureStorage,
     shareSheet,
   };

@@ -4,6 +4,7 @@ import type { ShareSheet } from '@/services/shareSheet';
 export const shareSheet: ShareSheet = {
   shareText: (text) => navigator.clipboard.writeText(text),
   async shareFile(uri) {
-    Object.assign(document.createElement('a'), { href: uri, download: '' }).click();
+    const fileName = decodeURIComponent(uri.slice(uri.lastIndexOf('/') + 1));
+    Object.assign(document.createElement('a'), { href: uri, download: fileName }).click();
   },
 };

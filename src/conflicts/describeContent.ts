@@ -16,7 +16,7 @@ export interface FieldDescription {
 
 // A field is shown if it has a label, in the order of the labels.
 const FIELD_NAMES = Object.keys(conflicts.fields) as FieldName[];
-const INSTANT_FIELDS: FieldName[] = ['startsAt', 'recordedAt', 'takenAt'];
+const INSTANT_FIELDS: FieldName[] = ['startsAt', 'recordedAt', 'takenAt', 'stoppedAt'];
 const DATE_FIELDS: FieldName[] = [
   'startDate',
   'endDate',

@@ -3,6 +3,7 @@ import { and, eq, type SQL } from 'drizzle-orm';
 import type { TableName } from '@/api/generated/types.gen';
 import { attachments } from '@/db/schema/attachments';
 import { drafts } from '@/db/schema/drafts';
+import { recordings } from '@/db/schema/recordings';
 import type { Store } from '@/db/store';
 import type { RecordContent } from '@/db/tables';
 
@@ -53,11 +54,20 @@ export async function discardDraft(store: Store, draft: DraftIdentity): Promise<
   await store.db.delete(attachments).where(matchDraftAttachments(store, draft));
 }
 
-export async function hasDraftAttachments(store: Store, draft: DraftIdentity): Promise<boolean> {
+/** A voice note that is still being recorded counts as an attachment. */
+export async function hasDraftAttachments(store: Store, draft: Draft): Promise<boolean> {
+  // What is attached to an existing record is saved at once.
+  if (draft.baseContent !== null) return false;
   const rows = await store.db
-    .select({ id: attachments.id })
+    .select({ parentId: attachments.parentId })
     .from(attachments)
-    .where(matchDraftAttachments(store, draft));
+    .where(matchDraftAttachments(store, draft))
+    .unionAll(
+      store.db
+        .select({ parentId: recordings.parentId })
+        .from(recordings)
+        .where(eq(recordings.parentId, draft.recordId)),
+    );
   return rows.length > 0;
 }
 

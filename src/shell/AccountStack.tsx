@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 
+import { AttachmentsHost } from '@/attachments/AttachmentsHost';
 import { ReminderScheduler } from '@/reminders/components/ReminderScheduler';
 
 import { useStackOptions } from './useStackOptions';
@@ -9,6 +10,7 @@ export function AccountStack() {
   const screenOptions = useStackOptions();
   return (
     <>
+      <AttachmentsHost />
       <Stack screenOptions={screenOptions} />
       <ReminderScheduler />
     </>

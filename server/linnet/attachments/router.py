@@ -1,3 +1,74 @@
-from fastapi import APIRouter
+from typing import Annotated
+from urllib.parse import quote
+from uuid import UUID
 
-router = APIRouter(tags=["attachments"])
+from fastapi import APIRouter, Query, Request
+from fastapi.concurrency import run_in_threadpool
+from fastapi.responses import StreamingResponse
+
+from linnet.attachments import service
+from linnet.attachments.multipart import FORM_OVERHEAD_BYTES, receive_file
+from linnet.attachments.schemas import UploadRequest, UploadResponse
+from linnet.attachments.storage import stream_file, translate_storage_errors
+from linnet.attachments.validation import MAX_BYTES_BY_KIND
+from linnet.auth.dependencies import CallerId
+from linnet.errors import ErrorBody
+from linnet.records.attachments import UploadState
+
+router = APIRouter(
+    prefix="/attachments",
+    tags=["attachments"],
+    max_body_size=max(MAX_BYTES_BY_KIND.values()) + FORM_OVERHEAD_BYTES,
+)
+
+PatientId = Annotated[UUID, Query(alias="patientId")]
+
+_FILE_SCHEMA = {"type": "string", "format": "binary"}
+_FORM_SCHEMA = {"type": "object", "properties": {"file": _FILE_SCHEMA}, "required": ["file"]}
+_FORM_BODY = {"required": True, "content": {"multipart/form-data": {"schema": _FORM_SCHEMA}}}
+
+
+@router.post("")
+def start_upload(body: UploadRequest, caller_id: CallerId) -> UploadResponse:
+    """Check a pushed attachment row. Send its file only if the answer is "pending"."""
+    attachment = service.authorise_upload(caller_id, body.patient_id, body.attachment_id)
+    with translate_storage_errors():
+        return UploadResponse(upload_state=service.prepare_upload(attachment))
+
+
+@router.put(
+    "/{attachment_id}/content",
+    openapi_extra={"requestBody": _FORM_BODY},
+    responses={507: {"model": ErrorBody}},
+)
+async def upload_content(
+    attachment_id: UUID, patient_id: PatientId, caller_id: CallerId, request: Request
+) -> UploadResponse:
+    attachment = await run_in_threadpool(
+        service.authorise_upload, caller_id, patient_id, attachment_id
+    )
+    with translate_storage_errors():
+        async with receive_file(request, MAX_BYTES_BY_KIND[attachment.kind]) as file:
+            await run_in_threadpool(service.complete_upload, attachment, file)
+    return UploadResponse(upload_state=UploadState.UPLOADED)
+
+
+@router.get(
+    "/{attachment_id}/content",
+    response_class=StreamingResponse,
+    responses={200: {"content": {"*/*": {"schema": _FILE_SCHEMA}}}},
+)
+def download_content(
+    attachment_id: UUID, patient_id: PatientId, caller_id: CallerId
+) -> StreamingResponse:
+    attachment = service.authorise_download(caller_id, patient_id, attachment_id)
+    with translate_storage_errors():
+        chunks = stream_file(attachment.owner_id, attachment.id)
+    encoded_name = quote(attachment.file_name, safe="")
+    headers = {
+        "Cache-Control": "no-store",
+        "Content-Disposition": f"attachment; filename*=UTF-8''{encoded_name}",
+        "Content-Length": str(attachment.size_bytes),
+        "X-Content-Type-Options": "nosniff",
+    }
+    return StreamingResponse(chunks, media_type=attachment.mime_type, headers=headers)

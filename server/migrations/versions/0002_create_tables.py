@@ -120,6 +120,7 @@ def upgrade() -> None:
         sa.Column("mime_type", sa.Text(), nullable=False),
         sa.Column("size_bytes", sa.Integer(), nullable=False),
         sa.Column("duration_sec", sa.Integer(), nullable=True),
+        sa.Column("waveform", sa.ARRAY(sa.SmallInteger()), nullable=True),
         sa.Column("content_sha256", sa.Text(), nullable=False),
         sa.Column(
             "upload_state",
@@ -539,6 +540,18 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_entries_owner_id_revision"), "entries", ["owner_id", "revision"], unique=False
+    )
+    op.create_table(
+        "file_cleanup_cursors",
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["owner_id"],
+            ["accounts.id"],
+            name=op.f("fk_file_cleanup_cursors_owner_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("owner_id", name=op.f("pk_file_cleanup_cursors")),
     )
     op.create_table(
         "medications",
@@ -1038,6 +1051,7 @@ def downgrade() -> None:
     op.drop_table("profiles")
     op.drop_index(op.f("ix_medications_owner_id_revision"), table_name="medications")
     op.drop_table("medications")
+    op.drop_table("file_cleanup_cursors")
     op.drop_index(op.f("ix_entries_owner_id_revision"), table_name="entries")
     op.drop_index(op.f("ix_entries_owner_id_recorded_at"), table_name="entries")
     op.drop_table("entries")

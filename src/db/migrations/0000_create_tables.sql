@@ -39,13 +39,17 @@ CREATE TABLE `attachments` (
 	`mimeType` text NOT NULL,
 	`sizeBytes` integer NOT NULL,
 	`durationSec` integer,
+	`waveform` text,
 	`contentSha256` text NOT NULL,
 	`uploadState` text NOT NULL,
 	PRIMARY KEY(`ownerId`, `id`)
 );
 --> statement-breakpoint
 CREATE INDEX `attachments_syncState` ON `attachments` (`syncState`,`ownerId`);--> statement-breakpoint
-CREATE INDEX `attachments_parentId` ON `attachments` (`ownerId`,`parentId`);--> statement-breakpoint
+CREATE INDEX `attachments_parentId` ON `attachments` (`ownerId`,`parentId`,`createdAt`);--> statement-breakpoint
+CREATE INDEX `attachments_createdAt` ON `attachments` (`ownerId`,`createdAt`);--> statement-breakpoint
+CREATE INDEX `attachments_kind` ON `attachments` (`ownerId`,`kind`,`createdAt`);--> statement-breakpoint
+CREATE INDEX `attachments_uploadState` ON `attachments` (`uploadState`,`syncState`);--> statement-breakpoint
 CREATE TABLE `benefitAnswers` (
 	`ownerId` text NOT NULL,
 	`id` text NOT NULL,
@@ -163,6 +167,15 @@ CREATE TABLE `entries` (
 --> statement-breakpoint
 CREATE INDEX `entries_syncState` ON `entries` (`syncState`,`ownerId`);--> statement-breakpoint
 CREATE INDEX `entries_trackerId` ON `entries` (`ownerId`,`trackerId`,`recordedAt`);--> statement-breakpoint
+CREATE TABLE `localFiles` (
+	`path` text PRIMARY KEY NOT NULL,
+	`ownerId` text NOT NULL,
+	`attachmentId` text NOT NULL,
+	`origin` text NOT NULL,
+	`lastUsedAt` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `localFiles_origin` ON `localFiles` (`origin`,`lastUsedAt`);--> statement-breakpoint
 CREATE TABLE `localSettings` (
 	`key` text PRIMARY KEY NOT NULL,
 	`value` text
@@ -261,6 +274,16 @@ CREATE INDEX `questions_syncState` ON `questions` (`syncState`,`ownerId`);--> st
 CREATE INDEX `questions_answered` ON `questions` (`ownerId`,`answered`,`createdAt`);--> statement-breakpoint
 CREATE INDEX `questions_appointmentId` ON `questions` (`ownerId`,`appointmentId`,`sortOrder`);--> statement-breakpoint
 CREATE INDEX `questions_parentId` ON `questions` (`ownerId`,`parentId`);--> statement-breakpoint
+CREATE TABLE `recordings` (
+	`takeName` text PRIMARY KEY NOT NULL,
+	`ownerId` text NOT NULL,
+	`parentType` text NOT NULL,
+	`parentId` text NOT NULL,
+	`title` text NOT NULL,
+	`savedPartCount` integer NOT NULL,
+	`cursor` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `savedTrials` (
 	`ownerId` text NOT NULL,
 	`id` text NOT NULL,

@@ -4,6 +4,14 @@ import type { AttachmentKind, ParentType, UploadState } from '@/api/generated/ty
 
 import { createSyncIndexes, syncColumns } from './syncedTable';
 
+export const TABLE_BY_PARENT_TYPE = {
+  treatment: 'treatments',
+  appointment: 'appointments',
+  medication: 'medications',
+  question: 'questions',
+  entry: 'entries',
+} as const satisfies Record<ParentType, string>;
+
 export const attachments = sqliteTable(
   'attachments',
   {
@@ -16,11 +24,15 @@ export const attachments = sqliteTable(
     mimeType: text().notNull(),
     sizeBytes: integer().notNull(),
     durationSec: integer(),
+    waveform: text({ mode: 'json' }).$type<number[]>(),
     contentSha256: text().notNull(),
     uploadState: text().$type<UploadState>().notNull(),
   },
   (table) => [
     ...createSyncIndexes('attachments', table),
-    index('attachments_parentId').on(table.ownerId, table.parentId),
+    index('attachments_parentId').on(table.ownerId, table.parentId, table.createdAt),
+    index('attachments_createdAt').on(table.ownerId, table.createdAt),
+    index('attachments_kind').on(table.ownerId, table.kind, table.createdAt),
+    index('attachments_uploadState').on(table.uploadState, table.syncState),
   ],
 );

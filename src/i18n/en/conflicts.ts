@@ -22,6 +22,25 @@ export const conflicts = {
       area_changed: 'It cannot be moved to another part of the diary.',
     },
   },
+  orphans: {
+    title: 'A file without a record',
+    explanation:
+      'Its record was deleted, but we kept the file. Move it to another record, or delete it from its options.',
+    explanationForCarer:
+      'Its entry was deleted, but we kept the file. You can share or delete it from its options.',
+    move: 'Move to another record',
+    moved: 'File moved',
+    moveFailed: 'The file was not moved',
+    pickerTitle: 'Where should it go?',
+    noRecords:
+      'There is nothing here yet. Choose another kind, or add a record in your diary first.',
+    types: {
+      treatment: 'Treatments',
+      appointment: 'Appointments',
+      medication: 'Medications',
+      question: 'Questions',
+    },
+  },
   tables: {
     profiles: 'Your profile',
     conditions: 'Condition',
@@ -55,11 +74,15 @@ export const conflicts = {
     schedule: 'Times',
     phases: 'Schedule',
     weekdays: 'Days',
+    cycle: 'Cycle',
+    number: 'Number',
+    isConfirmed: 'Confirmed by your team',
     startDate: 'Start date',
     endDate: 'End date',
     since: 'Since',
     asNeeded: 'Taken as needed',
     active: 'Still taking',
+    stoppedAt: 'Stopped',
     instructions: 'Instructions',
     scheduledDate: 'Date',
     scheduledTime: 'Time',

@@ -1,0 +1,57 @@
+import { createId } from '@/db/ids';
+import type { FileStorage } from '@/services/fileStorage';
+
+type Bytes = Uint8Array<ArrayBuffer>;
+
+export class FakeFileStorage implements FileStorage {
+  /** Change it to move the app's directory, as an iOS update does. */
+  rootUri = 'file:///documents';
+  isFull = false;
+  /** By relative path. */
+  readonly files = new Map<string, Bytes>();
+  /** By URI. */
+  readonly cache = new Map<string, Bytes>();
+  private outgoingUri = '';
+
+  addTemporaryFile(bytes: Bytes) {
+    const uri = `file:///cache/${createId()}`;
+    this.cache.set(uri, bytes);
+    return uri;
+  }
+
+  getUri = async (path: string) => (this.files.has(path) ? `${this.rootUri}/${path}` : null);
+  readFile = async (path: string) => requireFile(this.files, path);
+  deleteFile = async (path: string) => void this.files.delete(path);
+  readTemporaryFile = async (uri: string) => requireFile(this.cache, uri);
+  getTemporaryFileSize = async (uri: string) => requireFile(this.cache, uri).length;
+  deleteTemporaryFile = async (uri: string) => void this.cache.delete(uri);
+  deleteOutgoingFile = () => this.deleteTemporaryFile(this.outgoingUri);
+
+  async writeFile(path: string, bytes: Bytes) {
+    if (this.isFull) throw new Error('No space left on device');
+    this.files.set(path, bytes);
+  }
+
+  async getFormValue(path: string) {
+    return { bytes: () => this.readFile(path) } as Blob;
+  }
+
+  async deleteDirectory(directory: string) {
+    for (const path of this.files.keys()) {
+      if (path.startsWith(`${directory}/`)) this.files.delete(path);
+    }
+  }
+
+  async writeOutgoingFile(fileName: string, bytes: Bytes) {
+    await this.deleteOutgoingFile();
+    this.outgoingUri = `file:///cache/outgoing/${fileName}`;
+    this.cache.set(this.outgoingUri, bytes);
+    return this.outgoingUri;
+  }
+}
+
+function requireFile(files: Map<string, Bytes>, key: string) {
+  const bytes = files.get(key);
+  if (!bytes) throw new Error(`File not found: ${key}`);
+  return bytes;
+}
