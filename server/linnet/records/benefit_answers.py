@@ -26,23 +26,31 @@ class CareNeeds(StrEnum):
     NONE = "none"
     SOME = "some"
     SUBSTANTIAL = "substantial"
+    NOT_SURE = "not_sure"
 
 
 class IncomeBand(StrEnum):
     LOW = "low"
     MIDDLE = "middle"
     HIGH = "high"
+    NOT_SURE = "not_sure"
+
+
+Age = Annotated[int, Field(ge=0, le=120)]
+FollowUpAnswers = Annotated[dict[ShortText, ShortText], Field(max_length=50)]
 
 
 class BenefitAnswersContent(ApiModel):
-    country: CountryCode
+    """One questionnaire, saved after each step. None means that a step is not answered yet."""
+
+    country: CountryCode | None
     region: ShortText | None
-    age: Annotated[int, Field(ge=0, le=120)]
-    work_status: WorkStatus
-    care_needs: CareNeeds
+    age: Age | None
+    work_status: WorkStatus | None
+    care_needs: CareNeeds | None
     income_band: IncomeBand | None
     is_carer: bool
-    follow_ups: Annotated[dict[ShortText, ShortText], Field(max_length=50)]
+    follow_ups: FollowUpAnswers
     answered_at: EpochMilliseconds
 
 
@@ -50,11 +58,11 @@ class BenefitAnswers(SyncedModel):
     __tablename__ = "benefit_answers"
     __table_args__ = (create_owner_index("revision"),)
 
-    country: Mapped[str]
+    country: Mapped[str | None]
     region: Mapped[str | None]
-    age: Mapped[int]
-    work_status: Mapped[WorkStatus]
-    care_needs: Mapped[CareNeeds]
+    age: Mapped[int | None]
+    work_status: Mapped[WorkStatus | None]
+    care_needs: Mapped[CareNeeds | None]
     income_band: Mapped[IncomeBand | None]
     is_carer: Mapped[bool]
     follow_ups: Mapped[dict[str, str]] = mapped_column(JSONB)
