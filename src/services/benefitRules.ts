@@ -1,1 +1,6 @@
-export type BenefitRules = object;
+import type { BenefitCheck, BenefitCheckRequest, BenefitCountry } from '@/api/generated/types.gen';
+
+export interface BenefitRules {
+  listCountries(): Promise<BenefitCountry[]>;
+  checkBenefits(request: BenefitCheckRequest): Promise<BenefitCheck>;
+}

@@ -51,7 +51,7 @@ def run_check(request: BenefitCheckRequest, today: date) -> BenefitCheck:
     open_ids = dict.fromkeys(key for match in matches.values() for key in match.question_ids)
     return BenefitCheck(
         is_covered=True,
-        items=_sort_by_category(items, request.is_carer),
+        items=_sort_results(items, request.is_carer),
         follow_up_questions=[
             describe_question(rules, key, facts) for key in open_ids if rules.questions[key].title
         ],
@@ -68,9 +68,10 @@ def run_check(request: BenefitCheckRequest, today: date) -> BenefitCheck:
     )
 
 
-def _sort_by_category(items: list[BenefitResult], is_carer: bool) -> list[BenefitResult]:
+def _sort_results(items: list[BenefitResult], is_carer: bool) -> list[BenefitResult]:
+    """Group by category, with open results last in each. Ties keep their order of value."""
     order = [BenefitCategory.CARERS, *BenefitCategory] if is_carer else list(BenefitCategory)
-    return sorted(items, key=lambda item: order.index(item.category))
+    return sorted(items, key=lambda item: (order.index(item.category), bool(item.open_conditions)))
 
 
 def _can_offer_fast_track(rules: CountryRules, facts: Facts, matches: dict[str, Match]) -> bool:

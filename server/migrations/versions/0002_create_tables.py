@@ -183,9 +183,9 @@ def upgrade() -> None:
         "benefit_answers",
         sa.Column("owner_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("country", sa.Text(), nullable=False),
+        sa.Column("country", sa.Text(), nullable=True),
         sa.Column("region", sa.Text(), nullable=True),
-        sa.Column("age", sa.Integer(), nullable=False),
+        sa.Column("age", sa.Integer(), nullable=True),
         sa.Column(
             "work_status",
             sa.Enum(
@@ -202,16 +202,26 @@ def upgrade() -> None:
                 native_enum=False,
                 length=40,
             ),
-            nullable=False,
+            nullable=True,
         ),
         sa.Column(
             "care_needs",
-            sa.Enum("none", "some", "substantial", name="careneeds", native_enum=False, length=40),
-            nullable=False,
+            sa.Enum(
+                "none",
+                "some",
+                "substantial",
+                "not_sure",
+                name="careneeds",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
         ),
         sa.Column(
             "income_band",
-            sa.Enum("low", "middle", "high", name="incomeband", native_enum=False, length=40),
+            sa.Enum(
+                "low", "middle", "high", "not_sure", name="incomeband", native_enum=False, length=40
+            ),
             nullable=True,
         ),
         sa.Column("is_carer", sa.Boolean(), nullable=False),
