@@ -7,10 +7,12 @@ interface SeriesMarksProps {
   plot: Plot;
   series: Series;
   color: string;
+  /** Draws a line dashed, so that two lines differ by more than colour. */
+  isDashed?: boolean;
 }
 
 /** Draws series inside an Svg. Marks shrink as they get closer together. */
-export function SeriesMarks({ plot, series, color }: SeriesMarksProps) {
+export function SeriesMarks({ plot, series, color, isDashed }: SeriesMarksProps) {
   if (series.mark === 'bar') {
     const barWidth = clampValue(0.62 * getDayWidth(plot), 2, 24);
     return <Path d={buildBarsPath(plot, series, barWidth)} fill={color} />;
@@ -29,6 +31,7 @@ export function SeriesMarks({ plot, series, color }: SeriesMarksProps) {
         stroke={color}
         strokeWidth={clampValue(0.45 * pointSpacing, 1, 2.5)}
         strokeLinejoin="round"
+        strokeDasharray={isDashed ? '2 3' : undefined}
       />
       <Path
         d={buildDotsPath(plot, series, clampValue(0.32 * pointSpacing, 1.75, 4.5))}

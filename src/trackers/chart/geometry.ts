@@ -11,12 +11,25 @@ export interface Plot {
 export const PLOT_INSET = { x: 4, y: 9 } as const;
 
 export function getDayWidth(plot: Plot): number {
-  return (plot.width - 2 * PLOT_INSET.x) / plot.dayCount;
+  return Math.max(0, plot.width - 2 * PLOT_INSET.x) / plot.dayCount;
 }
 
 /** The centre of the day. */
 export function getX(plot: Plot, dayIndex: number): number {
   return PLOT_INSET.x + (dayIndex + 0.5) * getDayWidth(plot);
+}
+
+/** The horizontal extent of the days from startDayIndex to endDayIndex, both included. */
+export function getSpan(
+  plot: Plot,
+  startDayIndex: number,
+  endDayIndex: number,
+): { left: number; width: number } {
+  const dayWidth = getDayWidth(plot);
+  return {
+    left: PLOT_INSET.x + startDayIndex * dayWidth,
+    width: (endDayIndex - startDayIndex + 1) * dayWidth,
+  };
 }
 
 export function getY(plot: Plot, axis: Pick<ValueAxis, 'min' | 'max'>, value: number): number {
