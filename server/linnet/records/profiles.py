@@ -9,6 +9,8 @@ from sqlalchemy.orm import Mapped, mapped_column
 from linnet.records.base import SyncedModel, create_owner_index
 from linnet.schemas import ApiModel, CountryCode, LongText, ShortText
 
+BirthYear = Annotated[int, Field(ge=1900, le=2200)]
+
 
 class Role(StrEnum):
     PATIENT = "patient"
@@ -33,7 +35,7 @@ class ProfileContent(ApiModel):
     diagnosis_code: ShortText | None
     diagnosis_date: date | None
     tumour_type: ShortText | None
-    birth_year: Annotated[int, Field(ge=1900, le=2200)] | None
+    birth_year: BirthYear | None
     country: CountryCode | None
     time_zone: ShortText
     trial_details: TrialDetails | None

@@ -1,0 +1,1 @@
+"""Towns to measure distances from, with data from GeoNames (CC BY 4.0)."""

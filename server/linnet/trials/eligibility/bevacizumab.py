@@ -1,0 +1,34 @@
+"""The rule for trials that exclude anyone who has ever had bevacizumab."""
+
+from linnet.trials.eligibility.evidence import Evidence, is_permission, is_refusal
+from linnet.trials.eligibility.patterns import compile_pattern
+from linnet.trials.eligibility.statements import Statement
+
+_DRUG = compile_pattern(r"bevacizumab|avastin|anti\W?VEGF\b")
+_HISTORY = compile_pattern(
+    r"\b(?:prior(?! to)|previous(?:ly)?|received|(?:been|were) treated|in the past|at any time"
+    r"|history of (?:treatment|therapy|use)|na[iï]ve)\b"
+)
+_NEGATION = compile_pattern(r"\b(?:no|not|never|without)\b.*(?:bevaci|avastin|VEGF)|mab\W+na[iï]ve")
+_OTHER_TOPIC = compile_pattern(
+    r"allerg|hypersensitiv|contraindicat|intoleran|toxicit|adverse|reaction|progress\w+ (?:on|after)"
+    r"|fail|refractory|resistan"
+)
+_LIMITATION = compile_pattern(
+    r"(?:\b|\d)(?:days?|weeks?|wks?|months?|years?|half li\w+|wash\W?out|unless|except\w*|other than"
+    r"|more than|intra\W?arterial)\b"
+)
+
+
+def read_prior_bevacizumab(statement: Statement) -> list[Evidence]:
+    if not _DRUG.search(statement.text):
+        return []
+    text = f"{statement.parent_text} {statement.text}"
+    if _OTHER_TOPIC.search(text):
+        return []
+    # A washout period or an exception means that some earlier use is accepted.
+    if is_permission(statement.text) or _LIMITATION.search(text):
+        return [Evidence("allowed", is_required=False)]
+    if _HISTORY.search(text) and (is_refusal(statement) or _NEGATION.search(text)):
+        return [Evidence("excluded", is_required=True)]
+    return []

@@ -1,0 +1,109 @@
+"""Splits criteria into sentences, and works out which participants each one applies to."""
+
+import re
+from collections.abc import Iterator
+from dataclasses import dataclass
+
+from linnet.trials.eligibility.criteria import (
+    MAX_HEADING_LENGTH,
+    CriteriaSection,
+    Criterion,
+)
+from linnet.trials.eligibility.patterns import compile_pattern
+
+# A longer run of text has lost its punctuation, so its clauses cannot be told apart.
+MAX_SENTENCE_LENGTH = 700
+
+_SENTENCE_END = re.compile(r"(?<=[.;])(?<!e\.g\.)(?<!i\.e\.)(?<!vs\.)\s+(?=[A-Z]|\(\d)")
+_COHORT = compile_pattern(
+    r"\b(?:cohort|arm|strat(?:um|a)|part|(?<!oncology\s)group|phase|module|sub ?study"
+    r"|sub ?protocol|aim)s? #?(?:\d+[a-z]?|(?-i:[A-H]\d?|I{1,3}[ab]?|IV))\b(?! (?:clinical )?trial)"
+    r"|(?:dose )?(?:escalation|expansion)(?= (?:phase|part|only|(?-i:[A-D]\b))|:)|dose expansion"
+    r"|\b(?!(?:for|in|to|the|of|on)\s)\w+ (?:cohort|stratum)\b(?! (?:\d|(?-i:[A-I]+\b)))"
+    r"|safety (?:run|lead) in"
+    r"|^(?:for )?(?:caregiver|healthy (?:volunteer|control))s?"
+)
+# "(Cohort B only)" limits its sentence, but a longer aside only describes an exception.
+_LONG_ASIDE = re.compile(r"\([^()]{45,}\)")
+_EVERY_COHORT = compile_pattern(
+    r"\b(?:all|both|each|any|every|either) (?:\w+ )?(?:cohort|arm|strat|part|group|phase)"
+    r"|\ball (?:patients|participants|subjects)\b\W*$|^(?:general|common)\b"
+    r"|phases? (?:I|1)b? ?(?:and|&|/) ?(?:phase )?(?:II|2)\b"
+)
+_ALTERNATIVES_INTRODUCTION = compile_pattern(
+    r"\b(?:one|1|any|either)(?: or more)? of(?: the)? (?:following|below|these)|\beither\W*$"
+    r"|following (?:\w+ ){0,2}(?:diagnos|histolog|tumou?r|types|subtypes|categor|cancer)"
+    r"|\b(?:includ(?:e|es|ing)|eligible \w+(?: \w+)?|limited to):?$"
+)
+_ENDS_WITH_OR = compile_pattern(r"\bor\W*$")
+_STARTS_WITH_OR = compile_pattern(r"^\W*or\b")
+
+
+@dataclass(frozen=True)
+class Statement:
+    text: str
+    is_exclusion: bool
+    # The list items that this one is nested in, joined.
+    parent_text: str = ""
+    # The arm, cohort or phase that the statement is limited to.
+    cohort: str | None = None
+    # Whether the statement is one of several ways to qualify.
+    is_alternative: bool = False
+    is_title: bool = False
+
+    @property
+    def is_universal(self) -> bool:
+        return self.cohort is None and not self.is_alternative
+
+
+def list_statements(sections: list[CriteriaSection]) -> list[Statement]:
+    statements: list[Statement] = []
+    preceding_text = ""
+    for section in sections:
+        # A cohort's name is in the section's heading, or on the line before it.
+        cohort = _find_cohort(section.title or "") or _find_cohort(preceding_text)
+        statements.extend(_read_section(section, cohort))
+        last_criterion = section.criteria[-1]
+        preceding_text = last_criterion.text if _is_subheading(last_criterion) else ""
+    return statements
+
+
+def _read_section(section: CriteriaSection, section_cohort: str | None) -> Iterator[Statement]:
+    is_exclusion = section.kind == "exclusion"
+    parents: list[Criterion] = []
+    heading_cohort = section_cohort
+    for index, criterion in enumerate(section.criteria):
+        parents = [parent for parent in parents if parent.depth < criterion.depth]
+        if _is_subheading(criterion):
+            is_for_everyone = _EVERY_COHORT.search(criterion.text)
+            heading_cohort = (
+                None if is_for_everyone else _find_cohort(criterion.text) or heading_cohort
+            )
+        parent_cohorts = (_find_cohort(parent.text) for parent in reversed(parents))
+        cohort = next(filter(None, parent_cohorts), heading_cohort)
+        is_alternative = not is_exclusion and _is_alternative(section.criteria, index, parents)
+        parent_text = " ".join(parent.text for parent in parents)
+        for sentence in _SENTENCE_END.split(criterion.text):
+            cohort = _find_cohort(sentence) or cohort
+            if len(sentence) <= MAX_SENTENCE_LENGTH:
+                yield Statement(sentence, is_exclusion, parent_text, cohort, is_alternative)
+        parents.append(criterion)
+
+
+def _is_subheading(criterion: Criterion) -> bool:
+    if criterion.depth == 0:
+        return len(criterion.text) <= MAX_HEADING_LENGTH
+    return criterion.depth == 1 and bool(_COHORT.fullmatch(criterion.text.rstrip(":")))
+
+
+def _find_cohort(text: str) -> str | None:
+    match = _COHORT.search(_LONG_ASIDE.sub("", text))
+    return match[0].lower() if match and not _EVERY_COHORT.search(text) else None
+
+
+def _is_alternative(criteria: list[Criterion], index: int, parents: list[Criterion]) -> bool:
+    return (
+        any(_ALTERNATIVES_INTRODUCTION.search(parent.text) for parent in parents if parent.depth)
+        or any(_ENDS_WITH_OR.search(item.text) for item in criteria[max(index - 1, 0) : index + 1])
+        or any(_STARTS_WITH_OR.search(item.text) for item in criteria[index : index + 2])
+    )

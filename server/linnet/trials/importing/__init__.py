@@ -1,0 +1,1 @@
+"""Loads ClinicalTrials.gov API v2 records from a file or a feed."""
