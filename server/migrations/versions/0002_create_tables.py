@@ -28,6 +28,79 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("email_hmac", name=op.f("pk_sign_in_codes")),
     )
     op.create_table(
+        "towns",
+        sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("search_name", sa.Text(), nullable=False),
+        sa.Column("alternative_names", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("region", sa.Text(), nullable=True),
+        sa.Column("country_code", sa.Text(), nullable=False),
+        sa.Column("population", sa.Integer(), nullable=False),
+        sa.Column("is_city", sa.Boolean(), nullable=False),
+        sa.Column("latitude", sa.Double(), nullable=False),
+        sa.Column("longitude", sa.Double(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_towns")),
+    )
+    op.create_index(
+        op.f("ix_towns_country_code"),
+        "towns",
+        ["country_code"],
+        unique=False,
+        postgresql_where=sa.text("is_city"),
+    )
+    op.create_index(
+        op.f("ix_towns_search_name"),
+        "towns",
+        ["search_name"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_name": "gin_trgm_ops"},
+    )
+    op.create_table(
+        "trial_sources",
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("updated_on", sa.Date(), nullable=False),
+        sa.PrimaryKeyConstraint("name", name=op.f("pk_trial_sources")),
+    )
+    op.create_table(
+        "trials",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "recruiting",
+                "not_yet_recruiting",
+                "by_invitation",
+                "suspended",
+                "closed",
+                "unknown",
+                "unlisted",
+                name="trialstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("phases", postgresql.ARRAY(sa.Integer()), nullable=False),
+        sa.Column("updated_on", sa.Date(), nullable=True),
+        sa.Column("minimum_age_years", sa.Double(), nullable=True),
+        sa.Column("maximum_age_years", sa.Double(), nullable=True),
+        sa.Column("site_count", sa.Integer(), nullable=False),
+        sa.Column("countries", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("families", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("families_with_broader", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("disease_setting", sa.Text(), nullable=True),
+        sa.Column("idh_status", sa.Text(), nullable=True),
+        sa.Column("mgmt_status", sa.Text(), nullable=True),
+        sa.Column("minimum_kps", sa.Text(), nullable=True),
+        sa.Column("maximum_ecog", sa.Text(), nullable=True),
+        sa.Column("prior_bevacizumab", sa.Text(), nullable=True),
+        sa.Column("topic_vector", postgresql.TSVECTOR(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_trials")),
+    )
+    op.create_index(op.f("ix_trials_status"), "trials", ["status"], unique=False)
+    op.create_table(
         "appointments",
         sa.Column("owner_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -971,6 +1044,50 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "trial_documents",
+        sa.Column("trial_id", sa.Text(), nullable=False),
+        sa.Column("content", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("text_vector", postgresql.TSVECTOR(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["trial_id"],
+            ["trials.id"],
+            name=op.f("fk_trial_documents_trial_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("trial_id", name=op.f("pk_trial_documents")),
+    )
+    op.create_index(
+        op.f("ix_trial_documents_text_vector"),
+        "trial_documents",
+        ["text_vector"],
+        unique=False,
+        postgresql_using="gin",
+    )
+    op.create_table(
+        "trial_locations",
+        sa.Column("trial_id", sa.Text(), nullable=False),
+        sa.Column("latitude", sa.Double(), nullable=False),
+        sa.Column("longitude", sa.Double(), nullable=False),
+        sa.Column("city", sa.Text(), nullable=True),
+        sa.Column("is_open", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["trial_id"],
+            ["trials.id"],
+            name=op.f("fk_trial_locations_trial_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "trial_id", "latitude", "longitude", name=op.f("pk_trial_locations")
+        ),
+    )
+    op.create_index(
+        op.f("ix_trial_locations_is_open_latitude"),
+        "trial_locations",
+        ["is_open", "latitude"],
+        unique=False,
+        postgresql_include=["longitude", "trial_id"],
+    )
+    op.create_table(
         "wearable_samples",
         sa.Column("owner_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1046,6 +1163,16 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_wearable_samples_owner_id_revision"), table_name="wearable_samples")
     op.drop_index(op.f("ix_wearable_samples_owner_id_date"), table_name="wearable_samples")
     op.drop_table("wearable_samples")
+    op.drop_index(
+        op.f("ix_trial_locations_is_open_latitude"),
+        table_name="trial_locations",
+        postgresql_include=["longitude", "trial_id"],
+    )
+    op.drop_table("trial_locations")
+    op.drop_index(
+        op.f("ix_trial_documents_text_vector"), table_name="trial_documents", postgresql_using="gin"
+    )
+    op.drop_table("trial_documents")
     op.drop_index(op.f("ix_treatments_owner_id_revision"), table_name="treatments")
     op.drop_table("treatments")
     op.drop_index(op.f("ix_trackers_owner_id_revision"), table_name="trackers")
@@ -1084,6 +1211,19 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_appointments_owner_id_starts_at"), table_name="appointments")
     op.drop_index(op.f("ix_appointments_owner_id_revision"), table_name="appointments")
     op.drop_table("appointments")
+    op.drop_index(op.f("ix_trials_status"), table_name="trials")
+    op.drop_table("trials")
+    op.drop_table("trial_sources")
+    op.drop_index(
+        op.f("ix_towns_search_name"),
+        table_name="towns",
+        postgresql_using="gin",
+        postgresql_ops={"search_name": "gin_trgm_ops"},
+    )
+    op.drop_index(
+        op.f("ix_towns_country_code"), table_name="towns", postgresql_where=sa.text("is_city")
+    )
+    op.drop_table("towns")
     op.drop_table("sign_in_codes")
     op.drop_table("accounts")
     # ### end Alembic commands ###
