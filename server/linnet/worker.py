@@ -2,7 +2,9 @@
 
 from celery.schedules import crontab
 
+from linnet.attachments.tasks import purge_deleted_files
 from linnet.auth.tasks import delete_expired_credentials
 from linnet.jobs import celery_app
 
 celery_app.add_periodic_task(crontab(minute="0"), delete_expired_credentials.s())
+celery_app.add_periodic_task(crontab(minute="*/10"), purge_deleted_files.s())

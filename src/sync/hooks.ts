@@ -3,6 +3,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { StoredRecord } from '@/db/tables';
 import { useLocalQuery } from '@/session/localData';
 
+import { listOrphanedAttachments } from './orphanedAttachments';
 import { listConflictCopies, listUnsyncedRows, type UnsyncedRow } from './repository';
 
 export function useUnsyncedRows(): UseQueryResult<UnsyncedRow[]> {
@@ -11,4 +12,8 @@ export function useUnsyncedRows(): UseQueryResult<UnsyncedRow[]> {
 
 export function useConflictCopies(): UseQueryResult<StoredRecord<'conflictCopies'>[]> {
   return useLocalQuery(['conflictCopies'], listConflictCopies);
+}
+
+export function useOrphanedAttachments(): UseQueryResult<StoredRecord<'attachments'>[]> {
+  return useLocalQuery(['orphanedAttachments'], listOrphanedAttachments);
 }

@@ -6,7 +6,7 @@ import { Notice } from '@/components/Notice';
 import { ProgressBar } from '@/components/ProgressBar';
 import { useSession } from '@/session/sessionStore';
 
-import { useConflictCopies, useUnsyncedRows } from '../hooks';
+import { useConflictCopies, useOrphanedAttachments, useUnsyncedRows } from '../hooks';
 import { useSyncStatus } from '../syncStatus';
 
 /** Shows the most pressing fact about sync, or nothing when all is well. */
@@ -17,7 +17,9 @@ export function SyncBanner() {
   const { error, pullProgress } = useSyncStatus();
   const unsyncedRows = useUnsyncedRows().data ?? [];
   const conflictCount = useConflictCopies().data?.length ?? 0;
-  const reviewCount = conflictCount + unsyncedRows.filter((row) => row.rejectionCode).length;
+  const orphanCount = useOrphanedAttachments().data?.length ?? 0;
+  const rejectionCount = unsyncedRows.filter((row) => row.rejectionCode).length;
+  const reviewCount = conflictCount + orphanCount + rejectionCount;
 
   if (isExpired) {
     return (
