@@ -1,16 +1,16 @@
 import { and, desc, eq, getTableColumns, gte, lt, ne, type SQL } from 'drizzle-orm';
 
 import { type CalendarDate, toLocalDateTime } from '@/dates/calendar';
+import { updateRecord } from '@/db/records';
 import { appointments } from '@/db/schema/appointments';
 import type { Store } from '@/db/store';
 import type { StoredRecord } from '@/db/tables';
 import { type LinkCounts, selectLinkCounts } from '@/questions/linkCounts';
-import { matchUpcomingAppointments } from '@/questions/queries';
+import { listAppointmentQuestions, matchUpcomingAppointments } from '@/questions/queries';
+import { saveFieldEdit } from '@/records/saveFieldEdit';
 
 export type Appointment = StoredRecord<'appointments'>;
 export type ListedAppointment = Appointment & LinkCounts;
-
-const SUGGESTION_SAMPLE_SIZE = 300;
 
 /** Those from today onwards that are not done, soonest first, then the rest, latest first. */
 export async function listAppointments(
@@ -46,18 +46,22 @@ export async function getNextAppointment(
   return appointment ?? null;
 }
 
-/** The distinct values of field in the latest appointments, latest first. */
-export async function listRecentValues(
-  { db, ownerId }: Store,
-  field: 'location' | 'clinician',
-): Promise<string[]> {
-  const rows = await db
-    .select({ value: appointments[field] })
-    .from(appointments)
-    .where(eq(appointments.ownerId, ownerId))
-    .orderBy(desc(appointments.startsAt))
-    .limit(SUGGESTION_SAMPLE_SIZE);
-  return [...new Set(rows.flatMap(({ value }) => value ?? []))];
+export async function finishAppointment(
+  store: Store,
+  id: string,
+): Promise<{ hasUnansweredQuestions: boolean }> {
+  await updateRecord(store, 'appointments', id, { status: 'done' });
+  const items = await listAppointmentQuestions(store, id);
+  return { hasUnansweredQuestions: items.some(({ question }) => !question.answered) };
+}
+
+export function saveNotes(
+  store: Store,
+  id: string,
+  baseNotes: string | null,
+  notes: string | null,
+): Promise<void> {
+  return saveFieldEdit(store, 'appointments', id, { notes: baseNotes }, { notes });
 }
 
 function selectAppointments({ db, ownerId }: Store, condition: SQL | undefined) {

@@ -23,6 +23,17 @@ export function formatAppointment({ title, startsAt }: AppointmentSummary): stri
   return `${title}, ${formatDate(startsAt, isThisYear(startsAt) ? 'dayMonth' : 'medium')}`;
 }
 
+/** "For MRI results, 12 Jan", or what became of the question once that appointment is over. */
+export function describeAppointmentLink(
+  isAnswered: boolean,
+  appointment: AppointmentSummary,
+): string {
+  const values = { appointment: formatAppointment(appointment) };
+  if (appointment.status === 'cancelled') return t('questions:relations.cancelled', values);
+  if (isUpcoming(appointment)) return t('questions:relations.planned', values);
+  return t(`questions:relations.${isAnswered ? 'asked' : 'unanswered'}`, values);
+}
+
 /** The rule of matchUpcomingAppointments, for a loaded record. */
 export function isUpcoming({ status, startsAt }: AppointmentSummary): boolean {
   return status === 'upcoming' && toCalendarDate(startsAt) >= getToday();

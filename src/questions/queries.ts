@@ -11,6 +11,8 @@ import { treatments } from '@/db/schema/treatments';
 import type { Store } from '@/db/store';
 import type { StoredRecord } from '@/db/tables';
 
+import { selectLinkCounts } from './linkCounts';
+
 export type AppointmentSummary = Pick<
   StoredRecord<'appointments'>,
   'id' | 'title' | 'startsAt' | 'status'
@@ -22,6 +24,7 @@ export interface LinkedQuestion {
   question: StoredRecord<'questions'>;
   appointment: AppointmentSummary | null;
   parentTitle: string | null;
+  fileCount: number;
 }
 
 export type QuestionGroup = 'planned' | 'unplanned' | 'answered';
@@ -128,6 +131,7 @@ function selectQuestions({ db, ownerId }: Store, condition: SQL | undefined) {
       appointment: { id, title, startsAt, status },
       parentTitle: sql<string | null>`coalesce(${treatments.title}, ${parentAppointments.title},
         ${medications.name}, ${parentQuestions.text}, ${trackers.name})`,
+      fileCount: selectLinkCounts(questions).fileCount,
     })
     .from(questions)
     .leftJoin(appointments, matchId(appointments, questions.appointmentId))

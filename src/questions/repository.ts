@@ -3,6 +3,7 @@ import { createId } from '@/db/ids';
 import { saveRecord, updateRecord } from '@/db/records';
 import type { Store } from '@/db/store';
 import type { StoredRecord } from '@/db/tables';
+import { saveFieldEdit } from '@/records/saveFieldEdit';
 
 import { listAppointmentQuestions } from './queries';
 
@@ -27,6 +28,21 @@ export function buildQuestionContent(question: NewQuestion): QuestionContent {
 /** Replaces any question that already has id. text has at most 1,000 characters. */
 export function addQuestion(store: Store, question: NewQuestion, id = createId()): Promise<void> {
   return saveRecord(store, 'questions', id, buildQuestionContent(question));
+}
+
+export function toggleAnswered(store: Store, { id, answered }: Question): Promise<void> {
+  return updateRecord(store, 'questions', id, { answered: !answered });
+}
+
+/** Starting an answer also marks the question as answered. */
+export function saveAnswer(
+  store: Store,
+  id: string,
+  baseAnswer: string | null,
+  answer: string | null,
+): Promise<void> {
+  const fields = baseAnswer === null && answer !== null ? { answer, answered: true } : { answer };
+  return saveFieldEdit(store, 'questions', id, { answer: baseAnswer }, fields);
 }
 
 /** Swaps a question with its neighbour in the list of appointmentId. */
@@ -60,11 +76,19 @@ export async function carryQuestionsForward(
   targetId: string,
 ): Promise<void> {
   for (const { question } of await listAppointmentQuestions(store, sourceId)) {
-    if (question.answered) continue;
-    const hasOrigin = question.parentId !== null || question.trialId !== null;
-    await updateRecord(store, 'questions', question.id, {
-      appointmentId: targetId,
-      ...(!hasOrigin && { parentType: 'appointment', parentId: sourceId }),
-    });
+    if (!question.answered) await assignQuestion(store, question, targetId);
   }
+}
+
+/** Moves a question to targetId. If it has no origin, its previous appointment becomes that. */
+export function assignQuestion(
+  store: Store,
+  { id, appointmentId, parentId, trialId }: Question,
+  targetId: string,
+): Promise<void> {
+  const gainsOrigin = appointmentId !== null && parentId === null && trialId === null;
+  return updateRecord(store, 'questions', id, {
+    appointmentId: targetId,
+    ...(gainsOrigin && { parentType: 'appointment', parentId: appointmentId }),
+  });
 }

@@ -17,6 +17,7 @@ type OptionalText = string | null;
 
 interface AutoSavedFieldProps extends TextInputProps {
   label: string;
+  hint?: string;
   initialText: OptionalText;
   schema: z.ZodType<OptionalText, OptionalText>;
   /** baseText is what this field last saved, so that a change made elsewhere can be detected. */

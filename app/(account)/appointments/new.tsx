@@ -1,1 +1,8 @@
-export { AppointmentEditorScreen as default } from '@/appointments/screens/AppointmentEditorScreen';
+import { useLocalSearchParams } from 'expo-router';
+
+import { AppointmentEditorScreen } from '@/appointments/screens/AppointmentEditorScreen';
+
+export default function NewAppointmentRoute() {
+  const { previousId } = useLocalSearchParams<{ previousId?: string }>();
+  return <AppointmentEditorScreen previousId={previousId} />;
+}

@@ -36,7 +36,8 @@ export function countMatchingPrefixes(text: string, prefixes: string[]): number 
   return prefixes.filter((prefix) => terms.some((term) => term.startsWith(prefix))).length;
 }
 
-function foldText(text: string): string {
+/** Removes case and accents. */
+export function foldText(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()

@@ -19,8 +19,8 @@ export function AppointmentList() {
     <DiaryList
       tab="appointments"
       pages={pages}
-      getGroupTitle={({ startsAt }) =>
-        toCalendarDate(startsAt) >= today ? t('comingUp') : formatDate(startsAt, 'monthYear')
+      getGroupTitle={({ isComingUp, startsAt }) =>
+        isComingUp ? t('comingUp') : formatDate(startsAt, 'monthYear')
       }
       renderItem={(appointment) => <AppointmentRow appointment={appointment} />}
     />

@@ -1,13 +1,15 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/EmptyState';
+import { Column } from '@/components/Layout';
 import { GroupedList } from '@/components/screen/GroupedList';
 import { QueryState } from '@/components/states';
 import type { PagedQuery } from '@/records/usePagedQuery';
 import { usePatient } from '@/session/PatientContext';
 import { requestSync } from '@/sync/syncStatus';
+import { spacing } from '@/theme/tokens';
 
 import { type DiaryTab, TAB_APPEARANCE } from '../tabs';
 import { DraftNotice } from './DraftNotice';
@@ -15,6 +17,8 @@ import { DraftNotice } from './DraftNotice';
 interface DiaryListProps<Item> {
   tab: DiaryTab;
   pages: PagedQuery<Item>;
+  /** A link shown above the items, or below the empty state. */
+  shortcut?: ReactNode;
   getGroupTitle(item: Item): string;
   renderItem(item: Item): ReactElement;
 }
@@ -22,16 +26,32 @@ interface DiaryListProps<Item> {
 export function DiaryList<Item extends { id: string }>({
   tab,
   pages,
+  shortcut,
   ...listProps
 }: DiaryListProps<Item>) {
+  const items = pages.query.data ?? [];
   return (
     <GroupedList
       {...listProps}
-      items={pages.query.data ?? []}
-      header={<DraftNotice />}
+      items={items}
+      header={
+        <Column style={{ paddingTop: spacing.xs }}>
+          <DraftNotice />
+          {items.length > 0 && shortcut}
+        </Column>
+      }
       onEndReached={pages.loadNextPage}
       onRefresh={requestSync}
-      emptyState={<QueryState query={pages.query}>{() => <EmptyTab tab={tab} />}</QueryState>}
+      emptyState={
+        <QueryState query={pages.query}>
+          {() => (
+            <Column>
+              <EmptyTab tab={tab} />
+              {shortcut}
+            </Column>
+          )}
+        </QueryState>
+      }
     />
   );
 }

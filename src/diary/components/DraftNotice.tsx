@@ -1,13 +1,11 @@
 import { type Href, router, useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Notice } from '@/components/Notice';
 import type { Draft } from '@/records/drafts';
 import { NEW_DRAFT_KEY } from '@/records/editor/useInitialDraft';
 import { useLatestDraft } from '@/records/useLatestDraft';
-import { spacing } from '@/theme/tokens';
 
 import { DIARY_TABS, type DiaryTab } from '../tabs';
 
@@ -19,13 +17,11 @@ export function DraftNotice() {
   useFocusEffect(useCallback(() => void refetch(), [refetch]));
   if (!draft) return null;
   return (
-    <View style={{ paddingVertical: spacing.sm }}>
-      <Notice
-        icon="file-restore-outline"
-        message={t(`drafts.${draft.tableName}`)}
-        action={{ label: t('common:continue'), onPress: () => router.push(getEditorHref(draft)) }}
-      />
-    </View>
+    <Notice
+      icon="file-restore-outline"
+      message={t(`drafts.${draft.tableName}`)}
+      action={{ label: t('common:continue'), onPress: () => router.push(getEditorHref(draft)) }}
+    />
   );
 }
 

@@ -16,5 +16,9 @@ export const records = {
     discard: 'Discard',
     keepEditing: 'Keep editing',
   },
+  readOnly: {
+    title: 'You can look, but not change this',
+    message: 'Only the person whose diary this is can change it.',
+  },
   deleteMessage: 'Any attached files will be deleted too. This cannot be undone.',
 } as const;

@@ -2,15 +2,15 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
-import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { joinDetails } from '@/i18n/format';
 import { SyncBadge } from '@/sync/components/SyncBadge';
 
-import { formatAppointment, getOrigin, isUpcoming } from '../links';
-import type { AppointmentSummary, LinkedQuestion } from '../queries';
+import { describeAppointmentLink, getOrigin } from '../links';
+import type { LinkedQuestion } from '../queries';
+import { AnsweredIcon } from './AnsweredIcon';
 
-interface QuestionRowProps {
+export interface QuestionRowProps {
   item: LinkedQuestion;
   /** The link that the surrounding screen or heading already states. */
   omittedLink?: 'origin' | 'appointment';
@@ -23,20 +23,13 @@ export function QuestionRow({ item, omittedLink }: QuestionRowProps) {
   const appointment = omittedLink !== 'appointment' && item.appointment;
   return (
     <ListRow
-      leading={
-        <Icon
-          name={answered ? 'check-circle' : 'circle-outline'}
-          color={answered ? 'green' : 'muted'}
-          size={28}
-        />
-      }
+      leading={<AnsweredIcon isAnswered={answered} size={28} />}
       title={text}
       subtitle={joinDetails(
+        answered && !answer && t('answered'),
         origin && t('from', { title: origin.title }),
-        appointment &&
-          t(`relations.${getRelation(answered, appointment)}`, {
-            appointment: formatAppointment(appointment),
-          }),
+        appointment && describeAppointmentLink(answered, appointment),
+        item.fileCount > 0 && t('fileCount', { count: item.fileCount }),
       )}
       onPress={() => router.push(`/questions/${id}`)}
     >
@@ -48,10 +41,4 @@ export function QuestionRow({ item, omittedLink }: QuestionRowProps) {
       <SyncBadge record={item.question} />
     </ListRow>
   );
-}
-
-function getRelation(isAnswered: boolean, appointment: AppointmentSummary) {
-  if (appointment.status === 'cancelled') return 'cancelled';
-  if (isUpcoming(appointment)) return 'planned';
-  return isAnswered ? 'asked' : 'unanswered';
 }

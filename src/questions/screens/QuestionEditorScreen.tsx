@@ -1,65 +1,47 @@
 import { useTranslation } from 'react-i18next';
 
-import type { QuestionContent } from '@/api/generated/types.gen';
+import type { ParentType } from '@/api/generated/types.gen';
 import { zQuestionContent } from '@/api/generated/zod.gen';
-import { ChoiceField } from '@/forms/ChoiceField';
-import { FormCard } from '@/forms/FormCard';
-import { TextField } from '@/forms/TextField';
 import { RecordEditor } from '@/records/editor/RecordEditor';
 
-import { AppointmentField } from '../components/AppointmentField';
+import { NewQuestionFields } from '../editor/NewQuestionFields';
+import { buildNewQuestion } from '../editor/questionForm';
+import { SavedQuestionFields } from '../editor/SavedQuestionFields';
 
-function buildNewQuestion(): QuestionContent {
-  return {
-    text: '',
-    answered: false,
-    answer: null,
-    appointmentId: null,
-    parentType: null,
-    parentId: null,
-    trialId: null,
-    sortOrder: Date.now(),
-  };
+interface QuestionEditorScreenProps {
+  questionId?: string;
+  /** The record from which a new question arises. */
+  parentType?: ParentType | null;
+  parentId?: string | null;
+  focusesAnswer?: boolean;
 }
 
-export function QuestionEditorScreen({ questionId }: { questionId?: string }) {
+export function QuestionEditorScreen({
+  questionId,
+  parentType = null,
+  parentId = null,
+  focusesAnswer,
+}: QuestionEditorScreenProps) {
   const { t } = useTranslation('questions');
-  const statusOptions = [
-    { value: false, label: t('open') },
-    { value: true, label: t('answered') },
-  ];
   return (
     <RecordEditor
       table="questions"
       recordId={questionId}
+      draftKey={parentId ?? undefined}
       title={questionId ? t('editTitle') : t('newTitle')}
       deleteTitle={t('deleteTitle')}
       schema={zQuestionContent}
-      getInitialValues={(content) => content ?? buildNewQuestion()}
+      getInitialValues={(content, store) =>
+        content ?? buildNewQuestion(store, { parentType, parentId })
+      }
     >
-      {({ form: { control } }) => (
-        <>
-          <FormCard>
-            <TextField control={control} name="text" label={t('fields.text')} multiline />
-            <AppointmentField control={control} />
-          </FormCard>
-          <FormCard>
-            <ChoiceField
-              control={control}
-              name="answered"
-              label={t('fields.answered')}
-              options={statusOptions}
-            />
-            <TextField
-              control={control}
-              name="answer"
-              label={t('fields.answer')}
-              isOptional
-              multiline
-            />
-          </FormCard>
-        </>
-      )}
+      {({ form, recordId, isNew }) =>
+        isNew ? (
+          <NewQuestionFields form={form} recordId={recordId} />
+        ) : (
+          <SavedQuestionFields form={form} recordId={recordId} focusesAnswer={focusesAnswer} />
+        )
+      }
     </RecordEditor>
   );
 }

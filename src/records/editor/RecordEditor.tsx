@@ -4,7 +4,9 @@ import type { TableName } from '@/api/generated/types.gen';
 import { StackHeader } from '@/components/screen/headers';
 import { Screen } from '@/components/screen/Screen';
 import { QueryState } from '@/components/states';
+import { usePatient } from '@/session/PatientContext';
 
+import { ReadOnlyScreen } from '../ReadOnlyScreen';
 import { RecordForm } from './RecordForm';
 import type { RecordEditorProps } from './types';
 import { useInitialDraft } from './useInitialDraft';
@@ -14,6 +16,9 @@ export function RecordEditor<Table extends TableName, Values extends FieldValues
   props: RecordEditorProps<Table, Values>,
 ) {
   const query = useInitialDraft<Table, Values>(props);
+  const { isSelf } = usePatient();
+  // A carer can write only entries, whose editor checks the grant.
+  if (!isSelf && props.table !== 'entries') return <ReadOnlyScreen title={props.title} />;
   if (query.data) {
     return (
       <RecordForm

@@ -33,7 +33,11 @@ export interface RecordEditorProps<Table extends TableName, Values extends Field
   deleteChoices?: DeleteChoice[];
   /** Validates the form's values, which must be JSON, and converts them to the record's content. */
   schema: z.ZodType<RecordContent<Table>, Values>;
-  getInitialValues(content: RecordContent<Table> | null): NoInfer<Values>;
+  /** content is null for a new record. Not called when a draft is restored. */
+  getInitialValues(
+    content: RecordContent<Table> | null,
+    store: Store,
+  ): NoInfer<Values> | Promise<NoInfer<Values>>;
   /** Further writes, in the transaction that saves the record. */
   afterSave?(
     store: Store,

@@ -44,7 +44,7 @@ export function useInitialDraft<Table extends TableName, Values extends FieldVal
       const record = recordId ? await getRecord(store, table, recordId) : null;
       if (recordId && !record) return null;
       const baseContent = record && extractContent<Table>(record);
-      const formValues = getInitialValues(baseContent);
+      const formValues = await getInitialValues(baseContent, store);
       const draft = {
         tableName: table,
         key,
