@@ -10,6 +10,7 @@ import { showToast } from '@/components/overlays/toast';
 import { PageTitle } from '@/components/PageTitle';
 import { goBack, StackHeader } from '@/components/screen/headers';
 import { Screen } from '@/components/screen/Screen';
+import { Section } from '@/components/Section';
 import { QueryState } from '@/components/states';
 import { formatDate, joinDetails } from '@/i18n/format';
 import { QuestionListCard } from '@/questions/components/QuestionListCard';

@@ -13,7 +13,7 @@ export function MedicationList() {
     <DiaryList
       tab="medications"
       pages={pages}
-      getGroupTitle={({ active }) => (active ? t('current') : t('past'))}
+      getGroupTitle={({ isCurrent }) => (isCurrent ? t('current') : t('past'))}
       renderItem={(medication) => <MedicationRow medication={medication} />}
     />
   );

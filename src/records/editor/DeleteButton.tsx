@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { showDialog } from '@/components/overlays/dialog';
 import { showToast } from '@/components/overlays/toast';
+import type { Store } from '@/db/store';
 import { useLocalMutation } from '@/session/localData';
 
 import { discardDraft, type Draft } from '../drafts';
@@ -16,14 +17,18 @@ interface DeleteButtonProps {
   /** The question that confirms deletion. */
   title: string;
   choices?: DeleteChoice[];
+  afterDelete?(store: Store, recordId: string): Promise<void>;
 }
 
-export function DeleteButton({ draft, title, choices }: DeleteButtonProps) {
+export function DeleteButton({ draft, title, choices, afterDelete }: DeleteButtonProps) {
   const { t } = useTranslation(['records', 'common']);
   const navigation = useNavigation();
   const deleteMutation = useLocalMutation(async (store, recordIds: string[]) => {
     await discardDraft(store, draft);
-    for (const id of recordIds) await deleteRecordWithAttachments(store, draft.tableName, id);
+    for (const id of recordIds) {
+      await deleteRecordWithAttachments(store, draft.tableName, id);
+      await afterDelete?.(store, id);
+    }
     return hasLinkedQuestions(store, draft.recordId);
   });
 

@@ -35,6 +35,7 @@ export function RecordForm<Table extends TableName, Values extends FieldValues>(
   deleteChoices,
   schema,
   afterSave,
+  afterDelete,
   children,
   initialDraft,
   onRestart,
@@ -127,7 +128,12 @@ export function RecordForm<Table extends TableName, Values extends FieldValues>(
       )}
       {children({ form, recordId, isNew })}
       {!isNew && !!deleteTitle && (
-        <DeleteButton draft={draft} title={deleteTitle} choices={deleteChoices} />
+        <DeleteButton
+          draft={draft}
+          title={deleteTitle}
+          choices={deleteChoices}
+          afterDelete={afterDelete}
+        />
       )}
     </Screen>
   );

@@ -45,5 +45,7 @@ export interface RecordEditorProps<Table extends TableName, Values extends Field
     values: NoInfer<Values>,
     draft: Draft<Table>,
   ): Promise<void>;
+  /** Further writes, in the transaction that deletes the record. */
+  afterDelete?(store: Store, recordId: string): Promise<void>;
   children(editor: EditorState<Table, NoInfer<Values>>): ReactNode;
 }
