@@ -5,6 +5,7 @@ from sqlalchemy import delete, update
 from linnet.auth.models import AuthSession, SignInCode
 from linnet.database import open_session
 from linnet.grants.models import CarerGrant, GrantStatus
+from linnet.share_links.models import ShareLink
 from linnet.sync.models import SyncCounter
 
 
@@ -18,6 +19,7 @@ def finish_restore() -> None:
         session.execute(update(SyncCounter).values(epoch=uuid4()))
         session.execute(delete(AuthSession))
         session.execute(delete(SignInCode))
+        session.execute(update(ShareLink).values(revoked=True))
         session.execute(
             update(CarerGrant).values(status=GrantStatus.REVOKED, version=CarerGrant.version + 1)
         )

@@ -1,0 +1,1 @@
+export { SummaryEditorScreen as default } from '@/sharing/screens/SummaryEditorScreen';

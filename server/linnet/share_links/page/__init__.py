@@ -1,0 +1,1 @@
+"""Renders a summary as a self-contained HTML page."""

@@ -1,0 +1,1 @@
+"""Reads what a share link exposes."""
