@@ -839,6 +839,30 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "share_links",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("patient_id", sa.Uuid(), nullable=False),
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("label", sa.Text(), nullable=True),
+        sa.Column("areas", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("range_from", sa.Date(), nullable=False),
+        sa.Column("range_to", sa.Date(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("revoked", sa.Boolean(), nullable=False),
+        sa.Column("opened_count", sa.Integer(), nullable=False),
+        sa.Column("is_preview", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["patient_id"],
+            ["accounts.id"],
+            name=op.f("fk_share_links_patient_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_share_links")),
+        sa.UniqueConstraint("token_hash", name=op.f("uq_share_links_token_hash")),
+    )
+    op.create_index(op.f("ix_share_links_patient_id"), "share_links", ["patient_id"], unique=False)
+    op.create_table(
         "sync_counters",
         sa.Column("owner_id", sa.Uuid(), nullable=False),
         sa.Column("revision", sa.BigInteger(), nullable=False),
@@ -1180,6 +1204,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_tombstones_owner_id_revision"), table_name="tombstones")
     op.drop_table("tombstones")
     op.drop_table("sync_counters")
+    op.drop_index(op.f("ix_share_links_patient_id"), table_name="share_links")
+    op.drop_table("share_links")
     op.drop_index(op.f("ix_saved_trials_owner_id_revision"), table_name="saved_trials")
     op.drop_table("saved_trials")
     op.drop_index(op.f("ix_questions_owner_id_revision"), table_name="questions")

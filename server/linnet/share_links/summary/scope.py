@@ -6,7 +6,7 @@ from functools import cached_property
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ARRAY, BigInteger, ColumnElement, func, literal, true
+from sqlalchemy import ARRAY, BigInteger, ColumnElement, case, func, literal, true
 
 from linnet.clock import to_epoch_milliseconds
 from linnet.records.appointments import Appointment
@@ -18,7 +18,7 @@ from linnet.records.entries import Entry
 from linnet.records.medications import Medication
 from linnet.records.questions import Question
 from linnet.records.trackers import Tracker
-from linnet.records.treatments import Treatment
+from linnet.records.treatments import Treatment, TreatmentKind
 from linnet.records.wearable_samples import WearableSample
 
 
@@ -55,6 +55,11 @@ class SummaryScope:
     def date_conditions(self) -> dict[type[SyncedModel], ColumnElement[bool]]:
         first_instant = self._get_day_start(0)
         last_instant = self._get_day_start(self.day_count) - 1
+        # Without an end date, surgery lasts one day and other treatments are ongoing.
+        treatment_end = func.coalesce(
+            Treatment.end_date,
+            case((Treatment.kind == TreatmentKind.SURGERY, Treatment.start_date), else_=date.max),
+        )
         return {
             Appointment: Appointment.starts_at.between(first_instant, last_instant),
             Condition: Condition.since.is_(None) | (Condition.since <= self.last_date),
@@ -65,7 +70,7 @@ class SummaryScope:
             Question: ~Question.answered & (Question.created_at <= last_instant),
             Tracker: true(),
             Treatment: (Treatment.start_date <= self.last_date)
-            & (Treatment.end_date.is_(None) | (Treatment.end_date >= self.first_date)),
+            & (treatment_end >= self.first_date),
             WearableSample: WearableSample.date.between(self.first_date, self.last_date),
         }
 

@@ -6,7 +6,7 @@
   {% for treatment in summary.treatments %}
   <li class="dated">
     <p class="muted">
-      {% if treatment.end_date is none %}From {% endif %}{{ treatment.start_date|date }}
+      {% if treatment.end_date is none and treatment.kind != "surgery" %}From {% endif %}{{ treatment.start_date|date }}
       {% if treatment.end_date and treatment.end_date > treatment.start_date %}to {{ treatment.end_date|date }}{% endif %}
     </p>
     <div>
