@@ -1,0 +1,1 @@
+export { ParticipantDetailsScreen as default } from '@/trials/screens/ParticipantDetailsScreen';

@@ -1,0 +1,1 @@
+export { TrialSearchScreen as default } from '@/trials/screens/TrialSearchScreen';

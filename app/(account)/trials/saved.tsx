@@ -1,0 +1,1 @@
+export { SavedTrialsScreen as default } from '@/trials/screens/SavedTrialsScreen';
