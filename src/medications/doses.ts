@@ -1,7 +1,8 @@
-import { millisecondsInHour } from 'date-fns/constants';
+import { millisecondsInHour, minutesInHour } from 'date-fns/constants';
 
 import type { DoseStatus } from '@/api/generated/types.gen';
 import {
+  addCalendarDays,
   type CalendarDate,
   type ClockTime,
   toCalendarDate,
@@ -54,6 +55,12 @@ export function listDoses({ medications, logs }: DoseRecords, date: CalendarDate
     );
 }
 
+/** Returns yesterday's doses that are not yet overdue, which Home keeps after midnight. */
+export function listLastNightDoses(records: DoseRecords, now: number): Dose[] {
+  const yesterday = addCalendarDays(toCalendarDate(now), -1);
+  return listDoses(records, yesterday).filter((dose) => !isOverdue(dose, now));
+}
+
 export function buildAsNeededDose(medication: Medication, takenAt: number): Dose {
   const date = toCalendarDate(takenAt);
   const { dose } = getNearestPhase(medication, date);
@@ -82,20 +89,11 @@ export function isOverdue(dose: Dose, now: number): boolean {
   return now >= dose.scheduledAt + MISSED_AFTER_MS;
 }
 
-/**
- * A log whose time has left the schedule replaces the day's earliest unrecorded dose. Otherwise,
- * moving 08:00 to 21:00 after taking it would ask for that dose again in the evening.
- */
 function matchLogs(medication: Medication, date: CalendarDate, logs: DoseLog[]): Dose[] {
-  const scheduledDoses = listScheduledDoses(medication, date);
-  const unmatchedLogs = logs.filter(
-    ({ scheduledTime }) =>
-      scheduledTime !== null && !scheduledDoses.some(({ time }) => time === scheduledTime),
-  );
-  const unrecordedDoses = scheduledDoses
-    .filter(({ time }) => !logs.some((log) => log.scheduledTime === time))
-    .slice(unmatchedLogs.length)
-    .map((dose) => ({ ...dose, log: null }));
+  const unrecordedDoses = listUnrecordedDoses(
+    listScheduledDoses(medication, date),
+    logs.flatMap((log) => log.scheduledTime ?? []),
+  ).map((dose) => ({ ...dose, log: null }));
   const recordedDoses = logs.map((log) => ({
     time: log.scheduledTime,
     scheduledAt: log.scheduledTime
@@ -111,4 +109,25 @@ function matchLogs(medication: Medication, date: CalendarDate, logs: DoseLog[]):
     medication,
     date,
   }));
+}
+
+/**
+ * A recorded time that has left the schedule replaces the nearest unrecorded dose. Otherwise,
+ * moving 20:00 to 21:00 after taking it would ask for that dose again.
+ */
+function listUnrecordedDoses(doses: ScheduledDose[], recordedTimes: ClockTime[]): ScheduledDose[] {
+  const unrecordedDoses = doses.filter(({ time }) => !recordedTimes.includes(time));
+  const movedTimes = recordedTimes.filter((time) => !doses.some((dose) => dose.time === time));
+  for (const movedTime of movedTimes.sort()) {
+    const distances = unrecordedDoses.map(({ time }) =>
+      Math.abs(toMinuteOfDay(time) - toMinuteOfDay(movedTime)),
+    );
+    unrecordedDoses.splice(distances.indexOf(Math.min(...distances)), 1);
+  }
+  return unrecordedDoses;
+}
+
+function toMinuteOfDay(time: ClockTime): number {
+  const [hours, minutes] = time.split(':');
+  return Number(hours) * minutesInHour + Number(minutes);
 }

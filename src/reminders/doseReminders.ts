@@ -3,13 +3,14 @@ import { t } from '@/i18n';
 import { formatTime } from '@/i18n/format';
 import { listCycles } from '@/medications/cycles';
 import { getDoseTitle } from '@/medications/descriptions';
-import { type DoseRecords, listDoses } from '@/medications/doses';
+import { type DoseRecords, isOverdue, listDoses } from '@/medications/doses';
 import type { Medication } from '@/medications/repository';
 
 import { groupByTime, type Reminder, type ReminderSources } from './reminder';
 
 // Early enough to ring the care team on the same day.
 const CYCLE_QUESTION_TIME = '10:00';
+const DOSE_ID_PREFIX = 'doses.';
 
 /** An unconfirmed cycle never prompts a dose. It asks for confirmation, once a day. */
 export function listDoseReminders(sources: ReminderSources, date: CalendarDate): Reminder[] {
@@ -19,7 +20,7 @@ export function listDoseReminders(sources: ReminderSources, date: CalendarDate):
 
   const doseReminders = groupByTime(confirmedDoses, (dose) => dose.scheduledAt).map(
     ([fireAt, group]): Reminder => ({
-      id: getDoseReminderId(fireAt),
+      id: getDoseReminderId(date, fireAt),
       fireAt,
       channel: 'doses',
       title: t('reminders:dose.title', { time: formatTime(fireAt) }),
@@ -40,16 +41,23 @@ export function listDoseReminders(sources: ReminderSources, date: CalendarDate):
   return [...doseReminders, ...cycleReminders];
 }
 
-/** Returns the ids of the reminders on date whose doses have all been recorded. */
-export function listCompletedReminderIds(records: DoseRecords, date: CalendarDate): string[] {
-  const doses = listDoses(records, date).filter((dose) => dose.isConfirmed && dose.time !== null);
-  return groupByTime(doses, (dose) => dose.scheduledAt)
-    .filter(([, group]) => group.every((dose) => dose.log))
-    .map(([fireAt]) => getDoseReminderId(fireAt));
+/** Returns the reminder id of each dose on date that is neither recorded nor overdue. */
+export function listPendingDoseReminderIds(
+  records: DoseRecords,
+  date: CalendarDate,
+  now: number,
+): string[] {
+  return listDoses(records, date)
+    .filter((dose) => dose.isConfirmed && !dose.log && !isOverdue(dose, now))
+    .map((dose) => getDoseReminderId(date, dose.scheduledAt));
 }
 
-function getDoseReminderId(fireAt: number): string {
-  return `doses.${fireAt}`;
+export function isDoseReminderId(id: string): boolean {
+  return id.startsWith(DOSE_ID_PREFIX);
+}
+
+function getDoseReminderId(date: CalendarDate, fireAt: number): string {
+  return `${DOSE_ID_PREFIX}${date}.${fireAt}`;
 }
 
 function startsUnconfirmedCycle({ active, phases }: Medication, date: CalendarDate): boolean {

@@ -20,22 +20,27 @@ export function planReminders(sources: ReminderSources, now: number): Reminder[]
   const today = toCalendarDate(now);
   const lastDate = addCalendarDays(today, HORIZON_DAYS);
   const horizon = toLocalDateTime(lastDate, RENEWAL_TIME).getTime();
-  const isInRange = ({ fireAt }: Reminder) => now < fireAt && fireAt < horizon;
 
   const reminders: Reminder[] = [];
-  for (let date = today; date <= lastDate; date = addCalendarDays(date, 1)) {
-    if (preferences.doses) reminders.push(...listDoseReminders(sources, date).filter(isInRange));
-    if (preferences.trackers)
-      reminders.push(...listTrackerReminders(sources, date).filter(isInRange));
+  function addReminders(candidates: Reminder[]): void {
+    reminders.push(
+      ...candidates.filter(({ channel, fireAt }) => preferences[channel] && fireAt > now),
+    );
+  }
+  // A clock change can move a time of yesterday past midnight.
+  for (let date = addCalendarDays(today, -1); date <= lastDate; date = addCalendarDays(date, 1)) {
+    addReminders(listDoseReminders(sources, date));
+    addReminders(listTrackerReminders(sources, date));
     if (reminders.length >= MAX_REMINDER_COUNT) break;
   }
-  if (preferences.appointments)
-    reminders.push(...listAppointmentReminders(sources).filter(isInRange));
+  addReminders(listAppointmentReminders(sources));
   if (reminders.length === 0) return [];
 
-  reminders.sort((first, second) => first.fireAt - second.fireAt);
-  const keptReminders = reminders.slice(0, MAX_REMINDER_COUNT - 1);
-  const renewAt = reminders[keptReminders.length]?.fireAt ?? horizon;
+  const nearReminders = reminders
+    .filter(({ fireAt }) => fireAt < horizon)
+    .sort((first, second) => first.fireAt - second.fireAt);
+  const keptReminders = nearReminders.slice(0, MAX_REMINDER_COUNT - 1);
+  const renewAt = nearReminders[keptReminders.length]?.fireAt ?? horizon;
   return [...keptReminders, buildRenewalReminder(renewAt)];
 }
 

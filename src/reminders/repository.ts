@@ -8,15 +8,15 @@ import { loadDoseRecords, recordDose } from '@/medications/doseRepository';
 import { isOverdue, listDoses } from '@/medications/doses';
 import { getLatestEntry, listTrackers } from '@/trackers/repository';
 
-import { listCompletedReminderIds } from './doseReminders';
+import { listPendingDoseReminderIds } from './doseReminders';
 import { HORIZON_DAYS, MAX_REMINDER_COUNT, planReminders } from './planReminders';
 import { REMINDER_PREFERENCES } from './preferences';
 import type { Reminder, ReminderData, ReminderSources } from './reminder';
 
 export interface ReminderPlan {
   reminders: Reminder[];
-  /** Reminders that must leave the phone's list, where they could prompt a second dose. */
-  completedIds: string[];
+  /** The dose reminders that may stay on the phone once delivered. Others prompt a wrong dose. */
+  pendingIds: string[];
 }
 
 export async function loadReminderPlan(store: Store, now: number): Promise<ReminderPlan> {
@@ -30,7 +30,9 @@ export async function loadReminderPlan(store: Store, now: number): Promise<Remin
   };
   return {
     reminders: planReminders(sources, now),
-    completedIds: [yesterday, today].flatMap((date) => listCompletedReminderIds(sources, date)),
+    pendingIds: [yesterday, today].flatMap((date) =>
+      listPendingDoseReminderIds(sources, date, now),
+    ),
   };
 }
 

@@ -29,8 +29,8 @@ export interface Notifications {
   openExactAlarmSettings: (() => Promise<unknown>) | null;
   /** Schedules notifications, and cancels every other pending one. */
   replaceScheduled(notifications: LocalNotification[]): Promise<void>;
-  /** Removes delivered notifications from the phone's list. Unknown ids are ignored. */
-  dismissDelivered(ids: string[]): Promise<void>;
+  /** Removes delivered notifications from the phone's list. */
+  dismissDelivered(isObsolete: (id: string) => boolean): Promise<void>;
   /** Removes every pending and delivered notification, as signing out requires. */
   cancelAll(): Promise<void>;
   /** Reports each response once, including the one that launched the app. */

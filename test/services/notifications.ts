@@ -9,7 +9,7 @@ class FakeNotifications implements Notifications {
   /** The user's answer to the permission prompt. */
   grantsRequest = true;
   scheduled: LocalNotification[] = [];
-  dismissedIds: string[] = [];
+  deliveredIds: string[] = [];
   openExactAlarmSettings: Notifications['openExactAlarmSettings'] = null;
   private launchResponse: NotificationResponse | null = null;
   private listener: ((response: NotificationResponse) => void) | null = null;
@@ -29,8 +29,8 @@ class FakeNotifications implements Notifications {
     this.scheduled = [];
   });
 
-  async dismissDelivered(ids: string[]) {
-    this.dismissedIds.push(...ids);
+  async dismissDelivered(isObsolete: (id: string) => boolean) {
+    this.deliveredIds = this.deliveredIds.filter((id) => !isObsolete(id));
   }
 
   subscribeToResponses(listener: (response: NotificationResponse) => void) {

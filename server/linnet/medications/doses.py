@@ -1,6 +1,6 @@
 """Expands schedules and counts doses by the same rules as src/medications in the app."""
 
-from collections import Counter
+from collections import defaultdict
 from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import date, datetime, time, timedelta
@@ -83,7 +83,7 @@ def count_doses(
         skipped=sum(log.status is DoseStatus.SKIPPED for log in scheduled_logs),
         not_recorded=sum(
             dose.is_confirmed and medication.created_at <= dose.scheduled_at <= missed_until
-            for dose in _list_unrecorded_doses(doses, scheduled_logs)
+            for dose in _list_unrecorded_doses(doses, own_logs)
         ),
         taken_as_needed=len(own_logs) - len(scheduled_logs),
     )
@@ -97,17 +97,28 @@ def _list_dose_dates(phase: MedicationPhase, first_date: date, last_date: date) 
 
 
 def _list_unrecorded_doses(doses: list[ScheduledDose], logs: list[DoseLog]) -> list[ScheduledDose]:
-    """A log whose time has left the schedule replaces its day's earliest unrecorded dose."""
-    dose_keys = {(dose.scheduled_date, dose.scheduled_time) for dose in doses}
-    log_keys = {(log.scheduled_date, log.scheduled_time) for log in logs}
-    unmatched_log_counts = Counter(day for day, _ in log_keys - dose_keys)
-
-    unrecorded_doses = []
+    """A log whose time has left the schedule replaces its day's nearest unrecorded dose."""
+    doses_by_date: dict[date, dict[str, ScheduledDose]] = defaultdict(dict)
     for dose in doses:
-        if (dose.scheduled_date, dose.scheduled_time) in log_keys:
+        doses_by_date[dose.scheduled_date][dose.scheduled_time] = dose
+
+    moved_times = []
+    for log in logs:
+        if log.scheduled_time is None:
             continue
-        if unmatched_log_counts[dose.scheduled_date] > 0:
-            unmatched_log_counts[dose.scheduled_date] -= 1
-        else:
-            unrecorded_doses.append(dose)
-    return unrecorded_doses
+        if doses_by_date[log.scheduled_date].pop(log.scheduled_time, None) is None:
+            moved_times.append((log.scheduled_date, log.scheduled_time))
+    for day, moved_time in sorted(moved_times):
+        if day_doses := doses_by_date[day]:
+            del day_doses[_find_nearest_time(day_doses, moved_time)]
+    return [dose for day_doses in doses_by_date.values() for dose in day_doses.values()]
+
+
+def _find_nearest_time(clock_times: Iterable[str], target_time: str) -> str:
+    target_minute = _to_minute_of_day(target_time)
+    return min(clock_times, key=lambda value: abs(_to_minute_of_day(value) - target_minute))
+
+
+def _to_minute_of_day(clock_time: str) -> int:
+    parsed_time = time.fromisoformat(clock_time)
+    return parsed_time.hour * 60 + parsed_time.minute

@@ -81,8 +81,10 @@ export const medications = {
   cycle: {
     title: 'Cycle {{number}}',
     question: 'Has your team confirmed cycle {{number}}?',
+    lateQuestion: 'Did cycle {{number}} start as planned?',
     planned: '{{title}}, planned for {{date}}',
     confirm: 'Yes, confirmed',
+    lateConfirm: 'Yes, on that day',
     confirmed: 'Cycle {{number}} is confirmed',
     move: 'Move cycle {{number}}',
     newStartDate: 'New start date',
@@ -164,7 +166,7 @@ export const medications = {
       title: 'From when?',
       label: 'The change starts',
       hint: 'Earlier days, and doses you have recorded, stay as they are.',
-      fromStart: 'From the start, {{date}}',
+      fromStart: 'All doses from {{date}}',
     },
     preview: 'Check the dates',
     replacesLaterChange:
@@ -175,6 +177,8 @@ export const medications = {
       noRestDays: 'A whole cycle must be longer than the days you take it.',
       cycleOutOfRange: 'Choose a cycle after {{previous}}, and no later than {{last}}.',
       changeTooEarly: 'Choose {{date}} or later. Earlier doses stay as they were.',
+      changeAfterStart:
+        'The start date above is {{date}}. Choose that day here, or change the start date.',
       noDoses: 'There would be no doses from this date. Please check the dates.',
       scheduleTooLong:
         'This schedule is too long to save. Shorten it, or add the rest as a new medication.',

@@ -35,12 +35,14 @@ export function CyclePrompt({ medication, today }: CyclePromptProps) {
   if (!cycle || !medication.active) return null;
 
   const { number, startDate } = cycle;
+  // A cycle that goes ahead late must be moved. Confirming it would leave it short of doses.
+  const isLate = startDate < today;
   return (
     <ListCard>
       <View>
         <ListRow
           leading={<IconTile icon="autorenew" tone="amber" />}
-          title={t('cycle.question', { number })}
+          title={t(isLate ? 'cycle.lateQuestion' : 'cycle.question', { number })}
           subtitle={t('cycle.planned', {
             title: getMedicationTitle(medication, startDate),
             date: formatDate(startDate, 'weekdayDayMonth'),
@@ -49,7 +51,7 @@ export function CyclePrompt({ medication, today }: CyclePromptProps) {
         <WrapRow style={styles.actions}>
           <View style={styles.action}>
             <Button
-              label={t('cycle.confirm')}
+              label={t(isLate ? 'cycle.lateConfirm' : 'cycle.confirm')}
               variant="tinted"
               isCompact
               onPress={() =>

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -24,6 +25,8 @@ export const DOSE_ICONS: Record<DoseState, { icon: IconName; tone: Tone }> = {
   unconfirmed: { icon: 'pause', tone: 'amber' },
 };
 
+const DOUBLE_TAP_MS = 700;
+
 interface DoseRowProps {
   dose: Dose;
   now: number;
@@ -39,6 +42,17 @@ export function DoseRow({ dose, now, onOpen }: DoseRowProps) {
   const title = getDoseTitle(dose);
   const labelValues = { title, time: formatTime(dose.time ?? dose.scheduledAt) };
   const { log } = dose;
+  const lastTakePressAt = useRef(0);
+
+  function takeDose() {
+    lastTakePressAt.current = Date.now();
+    takeDoses([dose]);
+  }
+
+  // Undo replaces the take button, so a double tap would otherwise show a taken dose as due.
+  function undoDose() {
+    if (log && Date.now() - lastTakePressAt.current > DOUBLE_TAP_MS) deleteLog(log);
+  }
 
   const undoButton = log && (
     <View style={styles.undo}>
@@ -47,7 +61,7 @@ export function DoseRow({ dose, now, onOpen }: DoseRowProps) {
         accessibilityLabel={t('dose.undoLabel', labelValues)}
         variant="plain"
         isCompact
-        onPress={() => deleteLog(log)}
+        onPress={undoDose}
       />
     </View>
   );
@@ -56,7 +70,7 @@ export function DoseRow({ dose, now, onOpen }: DoseRowProps) {
       label={t('dose.take')}
       accessibilityLabel={t('dose.takeLabel', labelValues)}
       isCompact
-      onPress={() => takeDoses([dose])}
+      onPress={takeDose}
     />
   );
   return (

@@ -6,11 +6,11 @@ import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { Section } from '@/components/Section';
 import { QueryState } from '@/components/states';
-import { addCalendarDays, toCalendarDate } from '@/dates/calendar';
+import { toCalendarDate } from '@/dates/calendar';
 import { usePatient } from '@/session/PatientContext';
 
 import { describeProgress } from '../descriptions';
-import { isOverdue, listDoses } from '../doses';
+import { listDoses, listLastNightDoses } from '../doses';
 import { useRecentDoseRecords } from '../useRecentDoseRecords';
 import { CyclePrompt } from './CyclePrompt';
 import { DoseList } from './DoseList';
@@ -23,9 +23,7 @@ export function TodayDosesSection({ now }: { now: number }) {
     <QueryState query={useRecentDoseRecords(today)}>
       {(records) => {
         const doses = listDoses(records, today);
-        const lastNightDoses = listDoses(records, addCalendarDays(today, -1)).filter(
-          (dose) => !isOverdue(dose, now),
-        );
+        const lastNightDoses = listLastNightDoses(records, now);
         return (
           <>
             {canWrite &&

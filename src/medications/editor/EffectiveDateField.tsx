@@ -26,6 +26,10 @@ export function EffectiveDateField({ control }: MedicationFieldsProps) {
     { date: today, label: t('days.today') },
     { date: addCalendarDays(today, 1), label: t('days.tomorrow') },
   ].filter(({ date }) => date >= earliestDate);
+  const { startDate } = schedule.plan;
+  if (startDate > earliestDate && !shortcuts.some(({ date }) => date === startDate)) {
+    shortcuts.push({ date: startDate, label: formatDate(startDate, 'dayMonth') });
+  }
   if (!shortcuts.some(({ date }) => date === earliestDate)) {
     const label = t('editor.change.fromStart', { date: formatDate(earliestDate, 'dayMonth') });
     shortcuts.push({ date: earliestDate, label });

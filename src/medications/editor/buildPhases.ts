@@ -39,9 +39,9 @@ function buildCyclePhases(plan: CyclePlan, editedCycles: Cycle[]): MedicationPha
   let { startDate, dose } = plan;
   for (let number = plan.firstCycleNumber; number <= plan.lastCycleNumber; number++) {
     const edited = editedByNumber.get(number);
-    // Entering a cycle that has already begun confirms it.
+    // Entering a cycle that began on an earlier day confirms it.
     const isConfirmed =
-      edited?.startDate === startDate ? edited.isConfirmed : startDate <= getToday();
+      edited?.startDate === startDate ? edited.isConfirmed : startDate < getToday();
     dose = plan.doseChanges.find((change) => change.cycleNumber === number)?.dose ?? dose;
     phases.push({
       ...buildPhase({ dose, times }, startDate, addCalendarDays(startDate, doseDayCount - 1)),

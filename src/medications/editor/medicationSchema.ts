@@ -50,6 +50,12 @@ function applyPlan(
     const date = formatDate(earliestDate);
     return addIssue(datePath, t('medications:editor.errors.changeTooEarly', { date }));
   }
+  // Otherwise the first step or cycle of the new plan would lose its first days.
+  const isCountedFromStart = plan.kind === 'steps' || plan.kind === 'cycles';
+  if (isCountedFromStart && plan.kind !== original?.plan.kind && effectiveDate > plan.startDate) {
+    const date = formatDate(plan.startDate);
+    return addIssue(datePath, t('medications:editor.errors.changeAfterStart', { date }));
+  }
 
   const newPhases = keepPhasesFrom(buildPhases(plan, original?.cycles ?? []), effectiveDate);
   if (newPhases.every((phase) => countDoseDates(phase) === 0)) {

@@ -5,6 +5,7 @@ import { create } from 'zustand';
 import { useServices } from '@/services/ServicesContext';
 import { useLocalSetting } from '@/session/useLocalSetting';
 
+import { isDoseReminderId } from '../doseReminders';
 import { HAS_REQUESTED_PERMISSION } from '../preferences';
 import type { Reminder } from '../reminder';
 import type { ReminderPlan } from '../repository';
@@ -28,10 +29,12 @@ export function useReminderScheduling(): void {
   const { permission, requestPermission } = useNotificationPermission();
   const [hasRequested, setHasRequested] = useLocalSetting(HAS_REQUESTED_PERMISSION);
   const { mutate: applyPlan, isError: hasSchedulingFailed } = useMutation({
-    async mutationFn({ reminders, completedIds }: ReminderPlan) {
+    async mutationFn({ reminders, pendingIds }: ReminderPlan) {
       // Permission can be granted some time after the plan was made.
       await notifications.replaceScheduled(reminders.filter(({ fireAt }) => fireAt > Date.now()));
-      await notifications.dismissDelivered(completedIds);
+      await notifications.dismissDelivered(
+        (id) => isDoseReminderId(id) && !pendingIds.includes(id),
+      );
     },
   });
 
@@ -42,7 +45,7 @@ export function useReminderScheduling(): void {
 
   // Otherwise, allowing notifications again in the phone's settings would revive an outdated plan.
   useEffect(() => {
-    if (isGranted === false) applyPlan({ reminders: [], completedIds: [] });
+    if (isGranted === false) applyPlan({ reminders: [], pendingIds: [] });
   }, [isGranted, applyPlan]);
 
   const shouldRequest = !!plan?.reminders.length && isGranted === false && hasRequested === false;

@@ -58,7 +58,9 @@ export const notifications: Notifications = {
       for (const notification of planned) await scheduleNotification(notification);
     }),
 
-  async dismissDelivered(ids) {
+  async dismissDelivered(isObsolete) {
+    const delivered = await ExpoNotifications.getPresentedNotificationsAsync();
+    const ids = delivered.map(({ request }) => request.identifier).filter(isObsolete);
     await Promise.all(ids.map((id) => ExpoNotifications.dismissNotificationAsync(id)));
   },
 
