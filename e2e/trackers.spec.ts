@@ -1,7 +1,18 @@
+import { randomUUID } from 'node:crypto';
+
 import { expect, type Page, test } from '@playwright/test';
 import { addMinutes } from 'date-fns';
 
-import { createPatient, fillField, findText, openTab, pressButton } from './support/actions';
+import {
+  createPatient,
+  fillField,
+  findText,
+  openTab,
+  pressButton,
+  SEEDED_CARER,
+  SEEDED_PATIENT,
+  signIn,
+} from './support/actions';
 import { chooseOption, findChart, openHistory } from './support/trackers';
 
 async function logMood(page: Page, value: string) {
@@ -78,6 +89,22 @@ test('the seizure timer keeps counting across a restart', async ({ page }) => {
   await pressButton(page, 'Timer running');
   await pressButton(page, 'Stop and save');
   await expect(findText(page, /^[34] min/)).toBeVisible();
+});
+
+test('the patient sees which carer added an entry', async ({ page, browser }) => {
+  const note = randomUUID();
+  const carerPhone = await browser.newPage();
+  await signIn(carerPhone, SEEDED_CARER);
+  await pressButton(carerPhone, 'Log Fatigue');
+  await fillField(carerPhone, 'From 0 to 10', '6');
+  await fillField(carerPhone, 'Note', note);
+
+  await pressButton(carerPhone, 'Save');
+
+  await signIn(page, SEEDED_PATIENT);
+  await openHistory(page, 'Fatigue');
+  await expect(page.getByRole('button', { name: note })).toContainText('Added by Alex');
+  await carerPhone.close();
 });
 
 test('tapping a point opens its entry', async ({ page }) => {

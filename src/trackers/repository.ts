@@ -1,4 +1,4 @@
-import { and, desc, eq, gte, lt, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, gte, lt, type SQL } from 'drizzle-orm';
 
 import type { BuiltInKind } from '@/api/generated/types.gen';
 import { addCalendarDays, toLocalDateTime } from '@/dates/calendar';
@@ -7,8 +7,9 @@ import { entries } from '@/db/schema/entries';
 import { carers } from '@/db/schema/people';
 import { trackers } from '@/db/schema/trackers';
 import type { Store } from '@/db/store';
+import { selectLinkCounts } from '@/questions/linkCounts';
 
-import type { DateRange, Entry, Tracker } from './types';
+import type { DateRange, Entry, ListedEntry, Tracker } from './types';
 
 // Seizures and Mood keep their positions however many trackers are added.
 const KIND_ORDER: BuiltInKind[] = ['seizure', 'mood', 'symptom', 'none'];
@@ -39,9 +40,9 @@ export function listEntries(
   trackerId: string,
   { startDate, endDate }: DateRange,
   limit: number,
-): Promise<Entry[]> {
+): Promise<ListedEntry[]> {
   return store.db
-    .select()
+    .select({ ...getTableColumns(entries), ...selectLinkCounts(entries) })
     .from(entries)
     .where(
       and(

@@ -6,12 +6,12 @@ import { usePagedQuery } from '@/records/usePagedQuery';
 import { requestSync } from '@/sync/syncStatus';
 import { EntryRow } from '@/trackers/entries/EntryRow';
 import { listEntries } from '@/trackers/repository';
-import type { DateRange, Entry, Tracker } from '@/trackers/types';
+import type { DateRange, ListedEntry, Tracker } from '@/trackers/types';
 
 interface EntryListProps {
   tracker: Tracker;
   range: DateRange;
-  getGroupTitle(entry: Entry): string;
+  getGroupTitle(entry: ListedEntry): string;
   header?: ReactElement;
   emptyState?: ReactElement;
 }
