@@ -5,6 +5,7 @@ import re
 from typing import Any
 
 from linnet.benefits.facts import DATE_OF_BIRTH_ID, FAST_TRACK_ID
+from linnet.benefits.pension_age import TRANSITION_AGE
 from linnet.benefits.rule_files import get_rules_by_country
 from linnet.benefits.rule_format import CountryRules, Question
 from linnet.benefits.schemas import BenefitCheckRequest
@@ -50,7 +51,8 @@ def _collect_answers(rules: CountryRules, household: Household) -> dict[str, Ans
         "annualIncome": household.get("annualHouseholdIncome"),
         "caredForAge": household.get("caredForAge"),
         "caredForBenefit": household.get("caredForHasQualifyingBenefit"),
-        "careMonths": _get_care_months(household),
+        "careMonths": _sum_months(household, "careNeeds"),
+        "caringMonths": _sum_months(household, "caring"),
         "contributions": household.get("meetsContributionConditions"),
         "drivingBanMonths": household.get("unfitToDriveMonths", 0),
         "employmentMonths": household.get("employmentMonths"),
@@ -73,6 +75,7 @@ def _collect_answers(rules: CountryRules, household: Household) -> dict[str, Ans
         "weeklyWorkHours": household.get("weeklyWorkHours"),
         "weeksOffSick": household.get("weeksOffSick"),
         "workLimitMonths": _get_work_limit_months(household),
+        "youngerPartner": _has_younger_partner(household),
     }
 
 
@@ -98,10 +101,16 @@ def _get_income_band(rules: CountryRules, income: float) -> IncomeBand:
     return IncomeBand.MIDDLE if income <= maximum else IncomeBand.HIGH
 
 
-def _get_care_months(household: Household) -> Answer:
-    if "careNeedsExpectedMonths" not in household:
+def _sum_months(household: Household, key_prefix: str) -> Answer:
+    expected_months = household.get(f"{key_prefix}ExpectedMonths")
+    if expected_months is None:
         return None
-    return float(household.get("careNeedsPastMonths", 0) + household["careNeedsExpectedMonths"])
+    return float(household.get(f"{key_prefix}PastMonths", 0) + expected_months)
+
+
+def _has_younger_partner(household: Household) -> Answer:
+    partner_age: int | None = household.get("partnerAge")
+    return None if partner_age is None else partner_age < TRANSITION_AGE
 
 
 def _get_work_limit_months(household: Household) -> Answer:
@@ -150,7 +159,7 @@ def _get_listed_condition(rules: CountryRules, household: Household) -> Answer:
 def _get_listed_tumour(household: Household) -> Answer:
     diagnosis = household.get("diagnosis", "").lower()
     is_high_grade = household.get("tumourGrade", 0) >= 3
-    if re.search("glioblastoma|dipg|pontine|midline", diagnosis):
+    if re.search("glioblastoma|pineoblastoma|dipg|pontine|midline", diagnosis):
         return "listed"
     if is_high_grade:
         return "listed" if re.search("glioma|cytoma|ependymoma", diagnosis) else "other_high_grade"
@@ -166,9 +175,11 @@ def _get_poverty_line_percent(household: Household) -> Answer:
 
 
 def _get_prsi_answer(household: Household) -> Answer:
-    has_contributions: bool | None = household.get("meetsContributionConditions")
-    if not has_contributions:
-        return has_contributions
+    has_contributions = household.get("meetsContributionConditions")
+    if has_contributions is False:
+        return False
+    if has_contributions is None and "prsiClass" not in household:
+        return None
     usual_class = "S" if household["workStatus"].startswith("self_employed") else "A"
     return "self_employed" if household.get("prsiClass", usual_class) == "S" else "employee"
 

@@ -6,6 +6,8 @@ from dataclasses import dataclass, field, replace
 from linnet.benefits.facts import FAST_TRACK_ID, NOT_SURE, Facts
 from linnet.benefits.rule_format import Condition, CountryRules
 
+AGE_REASON = "<you are|your child is> {age}"
+
 
 @dataclass(frozen=True)
 class OpenFact:
@@ -51,10 +53,10 @@ class _Evaluator:
             options = self.rules.questions[question_id].options
             match = self._match_answer(question_id, [key for key in options if key not in values])
             yield replace(match, reasons=()) if match else None
-        if condition.comes_with:
-            yield _select_alternative([self._match_parent(key) for key in condition.comes_with])
         if condition.any_of:
             yield _select_alternative([self.match_condition(child) for child in condition.any_of])
+        if condition.comes_with:
+            yield _select_alternative([self._match_parent(key) for key in condition.comes_with])
         yield from map(self.match_condition, condition.all_of)
         if condition.min_age is not None or condition.max_age is not None:
             yield self._match_age(condition.min_age or 0, condition.max_age)
@@ -65,7 +67,7 @@ class _Evaluator:
         question = self.rules.questions[question_id]
         answer = self.facts.answers.get(question_id)
         if answer is None:
-            return self._match_unanswered(question_id)
+            return self._match_unanswered(question_id, accepted_values)
         if answer == NOT_SURE:
             return Match(open_facts=(OpenFact(question.depends_on, question_id),))
         if answer not in accepted_values:
@@ -73,15 +75,16 @@ class _Evaluator:
         reason = question.options[answer].reason
         return Match(reasons=(reason,) if reason else ())
 
-    def _match_unanswered(self, question_id: str) -> Match | None:
+    def _match_unanswered(self, question_id: str, accepted_values: list[str]) -> Match | None:
         question = self.rules.questions[question_id]
         if question_id == FAST_TRACK_ID:
             # Rules for terminal illness stay hidden until the user opts in.
             return None
         if self.facts.today > question.valid_to:
             return Match(open_facts=(OpenFact(question.depends_on),))
-        if question.if_unanswered == "met":
-            return Match(question_ids=(question_id,))
+        if question.assumed_answer is not None:
+            is_accepted = question.assumed_answer in accepted_values
+            return Match(question_ids=(question_id,)) if is_accepted else None
         open_fact = OpenFact(question.depends_on, question_id)
         return Match(open_facts=(open_fact,), question_ids=(question_id,))
 
@@ -91,7 +94,7 @@ class _Evaluator:
             return Match(open_facts=(OpenFact("<your|your child’s> age", "age"),))
         if age < min_age or (max_age is not None and age > max_age):
             return None
-        return Match(reasons=(f"<you are|your child is> {age or 'under 1'}",))
+        return Match(reasons=(AGE_REASON,))
 
     def _match_parent(self, benefit_id: str) -> Match | None:
         parent = self.matches.get(benefit_id)

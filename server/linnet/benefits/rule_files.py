@@ -1,8 +1,9 @@
 """Reads and validates the bundled rules."""
 
-from collections.abc import Collection, Iterable
+from collections.abc import Collection, Hashable, Iterable
 from functools import cache
 from pathlib import Path
+from typing import Any
 
 import yaml
 from pydantic import TypeAdapter
@@ -31,10 +32,22 @@ def load_country_rules(path: Path) -> CountryRules:
     return rules
 
 
+class _RulesLoader(yaml.BaseLoader):
+    """Builds only strings, lists and dicts. Other loaders read yes, no and ON as booleans."""
+
+    def construct_mapping(self, node: yaml.MappingNode, deep: bool = False) -> dict[Hashable, Any]:
+        """Raise ValueError for a duplicate key, of which PyYAML would silently keep the last."""
+        keys = set()
+        for key, _ in node.value:
+            if key.value in keys:
+                raise ValueError(f"line {key.start_mark.line + 1}: duplicate key {key.value}")
+            keys.add(key.value)
+        return super().construct_mapping(node, deep)
+
+
 def _read_yaml(path: Path) -> object:
-    # BaseLoader builds only strings, lists and dicts. Others read yes, no and ON as booleans.
     with path.open(encoding="utf-8") as file:
-        return yaml.load(file, yaml.BaseLoader)
+        return yaml.load(file, _RulesLoader)
 
 
 def _build_local_questions(rules: CountryRules) -> dict[str, Question]:
@@ -53,6 +66,10 @@ def _build_local_questions(rules: CountryRules) -> dict[str, Question]:
 
 
 def _check_references(rules: CountryRules) -> None:
+    for key, question in rules.questions.items():
+        if question.assumed_answer is not None:
+            _check_names(f"{key}: assumedAnswer", [question.assumed_answer], question.options)
+
     earlier_ids: list[str] = []
     for benefit_id, benefit in rules.benefits.items():
         _check_names(f"{benefit_id}: regionalLinks", benefit.regional_links, rules.regions)

@@ -3,7 +3,7 @@
 import re
 from collections.abc import Iterator
 from datetime import date
-from typing import Annotated, Literal, Self
+from typing import Annotated, Self
 
 from pydantic import AfterValidator, BaseModel, ConfigDict, Field, model_validator
 from pydantic.alias_generators import to_camel
@@ -44,7 +44,8 @@ class Question(RuleModel):
     hint: Text | None = None
     depends_on: Text
     options: dict[str, Option]
-    if_unanswered: Literal["open", "met"] = "open"
+    # Stands in for a missing answer, for a question that nearly everyone answers alike.
+    assumed_answer: str | None = None
     # The last day on which a limit that the question quotes applies.
     valid_to: date = date.max
 

@@ -2,7 +2,7 @@
 
 import re
 
-from linnet.benefits.evaluator import Match
+from linnet.benefits.evaluator import AGE_REASON, Match
 from linnet.benefits.facts import AGE_GROUP_ID, NOT_SURE, Facts, get_answer_id
 from linnet.benefits.rule_format import Benefit, CountryRules
 from linnet.benefits.schemas import BenefitOption, BenefitQuestion, BenefitResult, OpenCondition
@@ -24,15 +24,9 @@ def describe_benefit(
         category=benefit.category,
         summary=benefit.summary,
         description=benefit.description,
-        reason=_render_text(_join_clauses(reasons[:MAX_REASON_CLAUSES]), facts),
+        reason=_render_text(_join_clauses(_select_clauses(reasons, facts)), facts),
         met_conditions=[_render_text(reason, facts) for reason in reasons],
-        open_conditions=[
-            OpenCondition(
-                text=_render_text(fact.text, facts),
-                question_id=fact.question_id and get_answer_id(fact.question_id),
-            )
-            for fact in match.open_facts
-        ],
+        open_conditions=_list_open_conditions(match, facts),
         conditions=benefit.conditions,
         is_means_tested=benefit.means_tested,
         amount=_find_current_amount(benefit, facts),
@@ -57,6 +51,25 @@ def describe_question(rules: CountryRules, question_id: str, facts: Facts) -> Be
     )
 
 
+def _select_clauses(reasons: tuple[str, ...], facts: Facts) -> tuple[str, ...]:
+    """The age says least about a match, so it is left out once there are two other reasons."""
+    other_reasons = tuple(reason for reason in reasons if reason != AGE_REASON)
+    return other_reasons[:MAX_REASON_CLAUSES] if len(other_reasons) >= 2 else reasons
+
+
+def _list_open_conditions(match: Match, facts: Facts) -> list[OpenCondition]:
+    """Of two open facts with the same text, keep the one that the user can answer."""
+    answerable_texts = {fact.text for fact in match.open_facts if fact.question_id}
+    return [
+        OpenCondition(
+            text=_render_text(fact.text, facts),
+            question_id=fact.question_id and get_answer_id(fact.question_id),
+        )
+        for fact in match.open_facts
+        if fact.question_id or fact.text not in answerable_texts
+    ]
+
+
 def _find_current_amount(benefit: Benefit, facts: Facts) -> str | None:
     for amount in benefit.amounts:
         if amount.valid_from <= facts.today <= amount.valid_to:
@@ -67,6 +80,7 @@ def _find_current_amount(benefit: Benefit, facts: Facts) -> str | None:
 def _render_text(template: str, facts: Facts) -> str:
     group_index = 2 if facts.answers["subject"] == "child" else 1
     text = ALTERNATIVE_WORDING.sub(lambda match: match[group_index], template)
+    text = text.replace("{age}", str(facts.age or "under 1"))
     return text[:1].upper() + text[1:]
 
 

@@ -69,6 +69,12 @@ def test_date_of_birth_decides_the_disability_benefit_at_66(date_of_birth, expec
     assert benefits.keys() & {PIP, ATTENDANCE_ALLOWANCE} == expected_ids
 
 
+def test_unknown_date_of_birth_at_66_lists_no_child_benefit():
+    benefits = list_benefits(age=66, region=None)
+
+    assert not benefits.keys() & {"gb_disability_living_allowance", "gb_child_disability_payment"}
+
+
 @pytest.mark.parametrize(
     ("birth_date", "expected"),
     [

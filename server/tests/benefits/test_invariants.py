@@ -96,6 +96,14 @@ def test_question_that_is_not_asked_cannot_change_the_list(households):
                 assert get_open_state_by_id(answered_household) == expected, question_id
 
 
+def test_open_condition_is_never_repeated(households):
+    for household in households:
+        for benefit in check_household(**household).items:
+            texts = [condition.text for condition in benefit.open_conditions]
+
+            assert len(texts) == len(set(texts)), benefit.id
+
+
 def test_no_wording_markup_reaches_the_user(households):
     for household in households:
         assert not set("<|>") & set(check_household(**household).model_dump_json())

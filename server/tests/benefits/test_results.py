@@ -44,7 +44,13 @@ def test_reason_is_built_from_the_answers():
 def test_reason_for_a_child_addresses_the_parent():
     reason = list_benefits(**CHILD)["gb_disability_living_allowance"].reason
 
-    assert reason == "Your child needs help with daily tasks and they are under 16."
+    assert reason == "Your child needs help with daily tasks and your child is 9."
+
+
+def test_reason_omits_the_age_beside_two_other_reasons():
+    reason = list_benefits()["gb_universal_credit"].reason
+
+    assert reason == "Your household income is under £20,000 and you are under State Pension age."
 
 
 @pytest.mark.parametrize("follow_ups", [{}, {"savings": "not_sure"}])

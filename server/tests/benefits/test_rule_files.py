@@ -9,6 +9,8 @@ from linnet.benefits.rule_files import RULES_DIRECTORY, load_country_rules
         ("region: [scotland]", "region: [scotand]", "scotand is not one of england"),
         ("savings: [up_to_16000]", "saving: [up_to_16000]", "when: saving is not one of"),
         ("comesWith: [gb_universal_credit]", "comesWith: [gb_blue_badge]", "comesWith: gb_blue"),
+        ("fastTrack: [sr1, basris]", "region: [wales]", "duplicate key region"),
+        ("assumedAnswer: no", "assumedAnswer: never", "assumedAnswer: never is not one of"),
         ("howToClaim:", "howToclaim:", "gb_scottish_special_rules.howToClaim"),
         ("link: https://", "link: http://", "gb_scottish_special_rules.link"),
         ("validFrom: 2026-04-06", "validFrom: 2028-04-06", "validTo must not be before"),

@@ -64,7 +64,8 @@ benefits:
       maxAge: 66
       allOf:
         - anyOf:
-            - workLimitMonths: [24_or_more]
+            - { workLimitMonths: [24_or_more], unless: { workStatus: [employed, self_employed] } }
+            - { workLimitMonths: [24_or_more], workStatus: [employed, self_employed], dependsOn: whether you can work 15 hours a week }
             - fastTrack: [yes]
         - anyOf:
             - incomeBand: [low]

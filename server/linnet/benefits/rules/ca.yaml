@@ -47,6 +47,16 @@ questions:
       applying: { label: "Not yet, but I have applied or plan to" }
       no: { label: No }
 
+  # Not an official limit: a round figure above the income at which a single person's Canada
+  # Disability Benefit tapers to nothing, at 20% above $23,000 with $10,000 of earnings exempt.
+  annualIncome:
+    title: Is your household income more than $50,000 a year?
+    dependsOn: your exact income
+    validTo: 2027-06-30
+    options:
+      up_to_50000: { label: No }
+      over_50000: { label: Yes }
+
   fastTrack:
     title: Has a doctor or nurse mentioned end-of-life benefits?
     hint: Some claims are faster or last longer when an illness may shorten someone’s life. Many people never need this, and you do not have to answer.
@@ -119,7 +129,8 @@ benefits:
             - workStatus: [employed_off_sick, self_employed_off_sick, unable_to_work]
             - { subject: [self], workStatus: [not_working, retired] }
         - anyOf:
-            - workLimitMonths: [12_to_23, 24_or_more]
+            - workLimitMonths: [24_or_more]
+            - { workLimitMonths: [12_to_23], dependsOn: how long your health limits your work }
             - { subject: [self], fastTrack: [yes] }
 
   ca_provincial_disability_assistance:
@@ -163,10 +174,14 @@ benefits:
         validTo: 2027-06-30
         source: AbilityFinder's audit of canada.ca, 2026-07-22
     when:
-      anyOf:
-        - { subject: [self, child], maxAge: 17, taxCreditApproval: [yes] }
-        - { subject: [self, child], maxAge: 17, taxCreditApproval: [applying], dependsOn: approval for the disability tax credit }
-        - { subject: [carer], caredForAge: [under_7, 7_to_15, 16_to_17], dependsOn: their approval for the disability tax credit }
+      allOf:
+        - anyOf:
+            - { subject: [self, child], maxAge: 17, taxCreditApproval: [yes] }
+            - { subject: [self, child], maxAge: 17, taxCreditApproval: [applying], dependsOn: approval for the disability tax credit }
+            - { subject: [carer], caredForAge: [under_7, 7_to_15, 16_to_17], dependsOn: their approval for the disability tax credit }
+        - anyOf:
+            - incomeBand: [low, middle]
+            - dependsOn: your household income
 
   ca_canada_disability_benefit:
     name: Canada Disability Benefit
@@ -195,7 +210,8 @@ benefits:
             - { taxCreditApproval: [applying], dependsOn: approval for the disability tax credit }
         - anyOf:
             - incomeBand: [low]
-            - { incomeBand: [middle], dependsOn: your exact income }
+            - { incomeBand: [middle], householdSize: [2_or_more], dependsOn: your exact income }
+            - { incomeBand: [middle], householdSize: [up_to_1], annualIncome: [up_to_50000], dependsOn: your exact income }
 
   ca_disability_tax_credit:
     name: Disability tax credit
@@ -250,7 +266,7 @@ benefits:
         - anyOf:
             - { subject: [carer], caredForAge: [under_7, 7_to_15, 16_to_17] }
             - { subject: [child], careNeeds: [some, substantial] }
-        - insuredHours: [600_or_more]
+        - { insuredHours: [600_or_more], dependsOn: a medical certificate }
 
   ca_ei_compassionate_care:
     name: EI compassionate care benefits
@@ -285,3 +301,4 @@ benefits:
       subject: [carer]
       caredForAge: [18_or_more]
       insuredHours: [600_or_more]
+      dependsOn: a medical certificate

@@ -13,13 +13,14 @@ incomeBands:
   high: Over £60,000
 
 questions:
-  # Worked out from the age. The date of birth is asked only at 66.
+  # Worked out from the age, except at 66, when it is unknown until the date of birth is given.
+  # A rule for children therefore uses maxAge, not under_16.
   ageGroup:
     title: What is your date of birth?
     hint: State Pension age is rising from 66 to 67, so the exact date decides which benefits apply.
     dependsOn: whether you have reached State Pension age
     options:
-      under_16: { label: Under 16, reason: <you are|they are> under 16 }
+      under_16: { label: Under 16 }
       working_age: { label: 16 to State Pension age, reason: <you are under State Pension age|they are 16 or over> }
       pension_age: { label: State Pension age or over, reason: you have reached State Pension age }
 
@@ -30,6 +31,15 @@ questions:
     options:
       up_to_16000: { label: "£16,000 or less", reason: "your savings are £16,000 or less" }
       over_16000: { label: "More than £16,000" }
+
+  youngerPartner:
+    title: Do you live with a partner who is under State Pension age?
+    hint: Such couples claim Universal Credit instead of Pension Credit.
+    dependsOn: your partner’s age
+    assumedAnswer: no
+    options:
+      yes: { label: Yes, reason: your partner is under State Pension age }
+      no: { label: No }
 
   contributions:
     title: Have you paid National Insurance in the last 2 to 3 years?
@@ -42,7 +52,7 @@ questions:
   weeksOffSick:
     title: How long have you been off sick?
     dependsOn: how long you have been off sick
-    ifUnanswered: met
+    assumedAnswer: up_to_28
     options:
       up_to_28: { label: 28 weeks or less, reason: you have been off for 28 weeks or less }
       over_28: { label: More than 28 weeks }
@@ -202,7 +212,7 @@ benefits:
         - anyOf:
             - { careNeeds: [some, substantial], careMonths: [6_to_11, 12_or_more] }
             - { subject: [self, child], fastTrack: [sr1] }
-        - ageGroup: [under_16]
+        - maxAge: 15
 
   gb_child_disability_payment:
     name: Child Disability Payment
@@ -223,7 +233,7 @@ benefits:
         source: PolicyEngine/policyengine-uk, parameters/gov/social_security_scotland
     when:
       region: [scotland]
-      ageGroup: [under_16]
+      maxAge: 15
       anyOf:
         - { careNeeds: [some, substantial], careMonths: [6_to_11, 12_or_more] }
         - { subject: [self, child], fastTrack: [sr1, basris] }
@@ -310,6 +320,11 @@ benefits:
       northern_ireland: https://www.nidirect.gov.uk/articles/employment-and-support-allowance
     checkedOn: 2027-01-08
     meansTested: no
+    amounts:
+      - text: £95.55 a week (£75.65 at first if you are under 25), plus £50.35 in the support group
+        validFrom: 2026-04-06
+        validTo: 2027-04-05
+        source: PolicyEngine/policyengine-uk, parameters/gov/dwp
     when:
       allOf:
         - anyOf:
@@ -323,7 +338,7 @@ benefits:
     summary: Living costs and rent on a lower income
     description: A monthly payment for a household, in or out of work. Extra can be added for rent, children, illness and caring.
     conditions:
-      - Aged 18 or over (sometimes 16), and under State Pension age.
+      - Aged 18 or over (sometimes 16). You or your partner are under State Pension age.
       - Your income and savings count, and so do a partner’s.
     howToClaim: Apply online, together with your partner if you have one. Get advice first if you already get other benefits.
     link: https://www.gov.uk/universal-credit
@@ -341,8 +356,15 @@ benefits:
       allOf:
         - anyOf:
             - incomeBand: [low]
-            - { incomeBand: [middle], dependsOn: "your exact income, rent and family size" }
-        - { savings: [up_to_16000], ageGroup: [working_age] }
+            - incomeBand: [middle]
+              anyOf:
+                - ageGroup: [working_age]
+                - householdSize: [2_or_more]
+              dependsOn: your exact income, rent and family size
+        - savings: [up_to_16000]
+        - anyOf:
+            - ageGroup: [working_age]
+            - youngerPartner: [yes]
         - anyOf:
             - { minAge: 18, unless: { workStatus: [student] } }
             - dependsOn: the extra rules for students and under-18s
@@ -368,6 +390,7 @@ benefits:
         source: PolicyEngine/policyengine-uk, parameters/gov/dwp
     when:
       ageGroup: [pension_age]
+      youngerPartner: [no]
       anyOf:
         - incomeBand: [low]
         - { incomeBand: [middle], householdSize: [2_or_more], dependsOn: your exact income }
@@ -851,4 +874,4 @@ benefits:
     when:
       subject: [self]
       workStatus: [employed, employed_off_sick, self_employed, self_employed_off_sick]
-      unless: { ageGroup: [under_16] }
+      minAge: 16

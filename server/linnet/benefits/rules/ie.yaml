@@ -20,7 +20,7 @@ questions:
   employmentMonths:
     title: How long have you worked for your employer?
     dependsOn: how long you have had your job
-    ifUnanswered: met
+    assumedAnswer: 3_or_more
     options:
       under_3: { label: Less than 13 weeks }
       3_or_more: { label: 13 weeks or more, reason: you have had your job for 13 weeks or more }
@@ -42,6 +42,16 @@ questions:
     options:
       yes: { label: Yes, reason: cancer was diagnosed in the last 5 years }
       no: { label: No }
+
+  caringMonths:
+    title: How long might the person you look after need care?
+    hint: Count the time so far as well. A rough idea is enough.
+    dependsOn: how long care is needed
+    assumedAnswer: 12_or_more
+    options:
+      under_6: { label: "Under 6 months, while recovering" }
+      6_to_11: { label: "6 months to a year, while recovering", reason: care is needed for 6 months or more }
+      12_or_more: { label: "Longer, or from now on", reason: care is needed for the long term }
 
   weeklyWorkHours:
     title: While caring, how many hours a week will you work or study?
@@ -176,6 +186,7 @@ benefits:
     when:
       subject: [carer]
       weeklyCareHours: [35_or_more]
+      caringMonths: [12_or_more]
       minAge: 18
       allOf:
         - anyOf:
@@ -226,6 +237,7 @@ benefits:
       anyOf:
         - subject: [carer]
           weeklyCareHours: [35_or_more]
+          caringMonths: [6_to_11, 12_or_more]
           minAge: 16
           anyOf:
             - workStatus: [not_working, unable_to_work, retired]

@@ -33,7 +33,7 @@ careMonths:
   title: How long <might you|might your child> need extra help?
   hint: Count the time so far as well. A rough idea is enough.
   dependsOn: how long help is needed
-  ifUnanswered: met
+  assumedAnswer: 12_or_more
   options:
     under_6: { label: "Under 6 months, while recovering" }
     6_to_11: { label: "6 months to a year, while recovering", reason: help is needed for 6 months or more }

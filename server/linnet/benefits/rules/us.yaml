@@ -103,7 +103,7 @@ questions:
     hint: Social Security decides claims faster for some diagnoses. The pathology report gives the type and grade.
     dependsOn: the type and grade of the tumour
     options:
-      listed: { label: "Glioblastoma, DIPG, or a grade 3 or 4 glioma or ependymoma", reason: the diagnosis is on Social Security’s list }
+      listed: { label: "Glioblastoma, DIPG, childhood pineoblastoma, or a grade 3 or 4 glioma or ependymoma", reason: the diagnosis is on Social Security’s list }
       other_high_grade: { label: Another grade 3 or 4 tumour }
       none: { label: None of these }
 
@@ -167,13 +167,14 @@ benefits:
       allOf:
         - anyOf:
             - incomeBand: [low]
-            - { incomeBand: [middle], subject: [child], dependsOn: your exact income }
-            - { incomeBand: [middle], unless: { subject: [child] }, householdSize: [2_or_more], dependsOn: your exact income }
+            - { incomeBand: [middle], subject: [child] }
+            - { incomeBand: [middle], householdSize: [2_or_more] }
+        - dependsOn: your exact income
         - anyOf:
             - savings: [up_to_2000]
             # The limit is higher for a couple, and for a child's parents.
-            - { savings: [2001_to_3000], dependsOn: your savings }
-            - { savings: [3001_to_5000], subject: [child], dependsOn: your savings }
+            - { savings: [2001_to_3000], unless: { subject: [child] }, householdSize: [2_or_more], dependsOn: your savings }
+            - { savings: [2001_to_3000, 3001_to_5000], subject: [child], dependsOn: your savings }
         - anyOf:
             - minAge: 65
             - { maxAge: 17, careNeeds: [some, substantial], careMonths: [12_or_more] }
@@ -301,9 +302,14 @@ benefits:
         validTo: 2027-09-30
         source: PolicyEngine/policyengine-us, parameters/gov/usda/snap
     when:
-      anyOf:
-        - incomeBand: [low]
-        - { incomeBand: [middle], povertyLinePercent: [under_100, 100_to_138] }
+      allOf:
+        - anyOf:
+            - incomeBand: [low]
+            - { incomeBand: [middle], povertyLinePercent: [under_100, 100_to_138] }
+        # States can raise or drop the federal limit, so savings never rule SNAP out.
+        - anyOf:
+            - savings: [up_to_2000, 2001_to_3000]
+            - dependsOn: your state’s rules
 
   us_state_paid_leave:
     name: State paid leave
@@ -312,15 +318,19 @@ benefits:
     description: Your state replaces part of your wages while you are seriously ill or caring for a relative.
     conditions:
       - You have worked or earned enough in the state recently. Each state has its own rules.
+      - Hawaii covers only your own illness, and you claim through your employer.
     howToClaim: Tell your employer, then apply to your state’s programme with a medical certificate.
     link: https://www.dol.gov/agencies/wb/featured-paid-leave
     checkedOn: 2027-01-08
     meansTested: no
     when:
-      region: [CA, CO, CT, DC, DE, MA, ME, MN, NJ, NY, OR, RI, WA]
-      anyOf:
-        - workStatus: [employed, employed_off_sick]
-        - { workStatus: [self_employed, self_employed_off_sick, unable_to_work], dependsOn: whether you have paid into the programme }
+      allOf:
+        - anyOf:
+            - region: [CA, CO, CT, DC, DE, MA, ME, MN, NJ, NY, OR, RI, WA]
+            - { region: [HI], subject: [self] }
+        - anyOf:
+            - workStatus: [employed, employed_off_sick]
+            - { workStatus: [self_employed, self_employed_off_sick, unable_to_work], dependsOn: whether you have paid into the programme }
 
   us_fmla:
     name: Family and medical leave
