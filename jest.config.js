@@ -10,6 +10,8 @@ const SOURCE_PACKAGES = [
   'uuid',
 ];
 
+const UI_SETUP_FILES = ['<rootDir>/test/setup/expoModules.ts', '<rootDir>/test/setup/ui.ts'];
+
 const sharedConfig = {
   roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
   moduleNameMapper: {
@@ -28,8 +30,15 @@ module.exports = {
       displayName: 'app',
       preset: 'jest-expo/ios',
       testMatch: ['<rootDir>/{src,dev}/**/*.test.{ts,tsx}'],
-      setupFilesAfterEnv: ['<rootDir>/test/setup/expoModules.ts', '<rootDir>/test/setup/ui.ts'],
+      setupFilesAfterEnv: UI_SETUP_FILES,
     },
+    ...['ios', 'android'].map((platform) => ({
+      ...sharedConfig,
+      displayName: `entry-${platform}`,
+      preset: `jest-expo/${platform}`,
+      testMatch: ['<rootDir>/test/entry/*.test.tsx'],
+      setupFilesAfterEnv: [...UI_SETUP_FILES, '<rootDir>/test/entry/nativeModules.ts'],
+    })),
     {
       ...sharedConfig,
       displayName: 'integration',

@@ -1,0 +1,43 @@
+import 'expo-router/testing-library';
+
+import type { SqlValue } from '@/services/databaseFiles';
+
+import { createMemoryDatabaseFiles } from '../services/databaseFiles';
+
+const mockDatabaseFiles = createMemoryDatabaseFiles();
+const mockKeychain = new Map<string, string>();
+
+beforeEach(() => mockKeychain.clear());
+
+jest.mock('expo-secure-store', () => ({
+  getItemAsync: async (key: string) => mockKeychain.get(key) ?? null,
+  setItemAsync: async (key: string, value: string) => mockKeychain.set(key, value),
+}));
+
+jest.mock('expo-sqlite', () => ({
+  async openDatabaseAsync(fileName: string) {
+    const connection = await mockDatabaseFiles.open(fileName, '');
+    const prepareAsync = async (sql: string) => ({
+      executeForRawResultAsync: async (parameters: SqlValue[]) => ({
+        getAllAsync: () => connection.execute(sql, parameters),
+      }),
+      finalizeAsync: jest.fn(),
+    });
+    return { execAsync: connection.execute, prepareAsync };
+  },
+}));
+
+// jest-expo has no native module for these.
+jest.mock('@react-native-community/datetimepicker', () => ({}));
+jest.mock('@react-native-documents/viewer', () => ({}));
+jest.mock('expo-audio', () => ({}));
+
+// jest-expo's native module resolves every call to undefined.
+jest.mock('expo-notifications', () => ({
+  ...jest.requireActual('expo-notifications'),
+  getAllScheduledNotificationsAsync: async () => [],
+  getLastNotificationResponse: () => null,
+  getPermissionsAsync: async () => ({ granted: true, canAskAgain: true }),
+}));
+
+Object.assign(globalThis, { WebSocket: jest.fn(() => ({ close: jest.fn() })) });
