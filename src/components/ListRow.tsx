@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.md,
   },
-  stackedRow: { justifyContent: 'flex-start' },
+  stackedRow: { justifyContent: 'flex-start', paddingHorizontal: spacing.sm },
   stackedContent: {
     flexBasis: '100%',
     flexDirection: 'column',

@@ -30,17 +30,7 @@ export async function saveRecord<Table extends TableName>(
 ): Promise<void> {
   const previous =
     (await getRecord(store, tableName, id)) ?? (await getTombstone(store, tableName, id));
-  // Later than every version that this one includes, even if the phone's clock is behind.
-  const previousTimes = Object.values(previous?.versions ?? {});
-  const updatedAt = Math.max(Date.now(), ...previousTimes.map((time) => time + 1));
-  const fields = {
-    id,
-    authorId: previous?.authorId ?? store.accountId,
-    createdAt: previous?.createdAt ?? updatedAt,
-    updatedAt,
-    deviceId: store.deviceId,
-    versions: { ...previous?.versions, [store.deviceId]: updatedAt },
-  };
+  const fields = buildNextVersion(store, id, previous);
   await writeRows(store.db, store.ownerId, [toSyncRow(tableName, fields, content)], syncState);
 }
 
@@ -59,6 +49,32 @@ export async function updateRecord<Table extends TableName>(
 
 export async function deleteRecord(store: Store, tableName: TableName, id: string): Promise<void> {
   await saveRecord(store, tableName, id, null);
+}
+
+/** Deletes records that the caller has just read, with a constant number of statements. */
+export async function deleteRecords(
+  store: Store,
+  tableName: TableName,
+  records: SyncFields[],
+): Promise<void> {
+  const rows = records.map((record) =>
+    toSyncRow(tableName, buildNextVersion(store, record.id, record), null),
+  );
+  await writeRows(store.db, store.ownerId, rows, 'local');
+}
+
+function buildNextVersion(store: Store, id: string, previous: SyncFields | undefined) {
+  // Later than every version that this one includes, even if the phone's clock is behind.
+  const previousTimes = Object.values(previous?.versions ?? {});
+  const updatedAt = Math.max(Date.now(), ...previousTimes.map((time) => time + 1));
+  return {
+    id,
+    authorId: previous?.authorId ?? store.accountId,
+    createdAt: previous?.createdAt ?? updatedAt,
+    updatedAt,
+    deviceId: store.deviceId,
+    versions: { ...previous?.versions, [store.deviceId]: updatedAt },
+  };
 }
 
 async function getTombstone(
