@@ -10,7 +10,7 @@ from linnet.records.profiles import TrialDetails
 from linnet.towns.distance import KM_PER_DEGREE_OF_LATITUDE, build_distance_km
 from linnet.trials.comparison import list_possible_ages, list_values_with_outcome
 from linnet.trials.eligibility.requirements import RequirementKind
-from linnet.trials.keywords import ParsedKeyword
+from linnet.trials.keywords import ParsedKeyword, list_synonyms
 from linnet.trials.models import TEXT_SEARCH_CONFIGURATION, Trial, TrialDocument, TrialLocation
 from linnet.trials.schemas import (
     OPEN_STATUSES,
@@ -63,14 +63,20 @@ def _generate_filters(
             Trial.families.overlap(sorted(list_broader_families(keyword.families))),
         )
     if keyword.words:
-        has_words = TrialDocument.text_vector.bool_op("@@")(_build_text_query(keyword.words))
-        yield Trial.id.in_(select(TrialDocument.trial_id).where(has_words))
+        text_query = _build_text_query(keyword.words)
+        has_words = TrialDocument.text_vector.bool_op("@@")(text_query)
+        # A query of only stop words, such as "that has", is empty and would match nothing.
+        is_empty = func.numnode(text_query) == 0
+        yield or_(is_empty, Trial.id.in_(select(TrialDocument.trial_id).where(has_words)))
 
 
 def _build_text_query(words: list[str]) -> ColumnElement[str]:
     """words hold only letters and digits, so none is a tsquery operator."""
-    suffix = ":*" if len(words[-1]) >= MIN_PREFIX_LENGTH else ""
-    return func.to_tsquery(TEXT_SEARCH_CONFIGURATION, " & ".join(words) + suffix)
+    groups = [[word, *list_synonyms(word)] for word in words]
+    if len(words[-1]) >= MIN_PREFIX_LENGTH:
+        groups[-1].append(f"{words[-1]}:*")
+    expression = " & ".join(f"({' | '.join(group)})" for group in groups)
+    return func.to_tsquery(TEXT_SEARCH_CONFIGURATION, expression)
 
 
 def _select_distances(origin: Coordinates, request: TrialSearchRequest) -> Subquery:

@@ -30,6 +30,7 @@ brain tumours:
 glioma:
   is_generic: true
   terms: [glial tumour, gliomatosis]
+  abbreviations: [glio]
   broader: [brain tumours]
 high-grade glioma:
   terms:

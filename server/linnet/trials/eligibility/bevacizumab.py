@@ -9,14 +9,17 @@ _HISTORY = compile_pattern(
     r"\b(?:prior(?! to)|previous(?:ly)?|received|(?:been|were) treated|in the past|at any time"
     r"|history of (?:treatment|therapy|use)|na[iï]ve)\b"
 )
-_NEGATION = compile_pattern(r"\b(?:no|not|never|without)\b.*(?:bevaci|avastin|VEGF)|mab\W+na[iï]ve")
+_NEGATED_HISTORY = compile_pattern(
+    r"\b(?:no|not|never|without) (?:\w+ ){0,3}?(?:prior|previous|received|treated|history)"
+    r"[^.]*(?:bevaci|avastin|VEGF)|mab\W+na[iï]ve"
+)
 _OTHER_TOPIC = compile_pattern(
-    r"allerg|hypersensitiv|contraindicat|intoleran|toxicit|adverse|reaction|progress\w+ (?:on|after)"
-    r"|fail|refractory|resistan"
+    r"allerg|hypersensitiv|contra\W?indicat|intoleran|toxicit|adverse|reaction"
+    r"|progress\w+ (?:on|after)|fail|refractory|resistan"
 )
 _LIMITATION = compile_pattern(
-    r"(?:\b|\d)(?:days?|weeks?|wks?|months?|years?|half li\w+|wash\W?out|unless|except\w*|other than"
-    r"|more than|intra\W?arterial)\b"
+    r"(?:\b|\d)(?:days?|weeks?|wks?|months?|years?|half li\w+|wash\W?out|unless|except\w*"
+    r"|other than|more than|only for|intra\W?arterial)\b"
 )
 
 
@@ -29,6 +32,6 @@ def read_prior_bevacizumab(statement: Statement) -> list[Evidence]:
     # A washout period or an exception means that some earlier use is accepted.
     if is_permission(statement.text) or _LIMITATION.search(text):
         return [Evidence("allowed", is_required=False)]
-    if _HISTORY.search(text) and (is_refusal(statement) or _NEGATION.search(text)):
+    if _HISTORY.search(text) and (is_refusal(statement) or _NEGATED_HISTORY.search(text)):
         return [Evidence("excluded", is_required=True)]
     return []

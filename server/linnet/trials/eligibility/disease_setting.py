@@ -12,7 +12,8 @@ _DISEASE = (
     r"|GBM?|[HL]GG|DIPG|DMG|PCNSL|N?SCLC)\b"
 )
 _NEW = (
-    r"(?:newly|new|recently) (?:\w+ )?diagnos(?:ed|[ei]s)|newly (?:\w+ )?(?:confirmed|proven)"
+    r"(?:newly|new|recently) (?:\w+ )?diagnos(?:ed|[ei]s)"
+    r"|newly (?:\w+ )?(?:confirmed|proven|identified)"
     rf"|(?:previously untreated|treatment na[iï]ve)(?=,? (?:\S+ ){{0,6}}?{_DISEASE})"
 )
 _RECURRENT_ADJECTIVE = r"(?:recurrent|relapsed|relapsing|progressive)"
@@ -22,24 +23,30 @@ _RETURNED = (
     r"| (?:after|following))"
     rf"|(?:is|be) {_RECURRENT_ADJECTIVE}"
     rf"|(?:first|second|third|1st|2nd) (?:tumou?r |disease )?{_RECURRENCE}"
-    rf"|(?:evidence (?:of|for)|confirmed|documented|unequivocal|proven) (?:\w+ ){{0,3}}?{_RECURRENCE}"
+    r"|(?:evidence (?:of|for)|confirmed|documented|unequivocal|proven)"
+    rf" (?:\w+ ){{0,3}}?{_RECURRENCE}"
     r"|(?:has|have|that|which|who) (?:recurred|relapsed|progressed)"
     r"|(?:recurrence|relapse)(?: or progression)? (?:after|following)"
     rf"|progression (?:after|following) (?:\w+ )?(?:standard|radi|first line|chemoradi)"
-    rf"|radio(?:graphic|logical|logic) (?:\w+ )?(?:recurrence|relapse)|recurrence of (?:\S+ ){{0,4}}?{_DISEASE}"
+    r"|radio(?:graphic|logical|logic) (?:\w+ )?(?:recurrence|relapse)"
+    rf"|recurrence of (?:\S+ ){{0,4}}?{_DISEASE}"
 )
 _MENTION = compile_pattern(rf"\b(?:(?P<new>{_NEW})|{_RETURNED})")
 _OTHER_SETTING = (
-    r"(?:new(?:ly \w+)?|primary|initial(?: diagnosis)?|de novo|untreated|residual|metasta\w+|advanced"
-    r"|unresectable|inoperable|persistent|stable|high risk|stage \w+|symptomatic|active)"
+    r"(?:new(?:ly \w+)?|primary|initial(?: diagnosis)?|de novo|untreated|na[iï]ve|residual"
+    r"|metasta\w+|advanced|unresectable|inoperable|persistent|stable|high risk|stage \w+"
+    r"|symptomatic|active)"
 )
 _RECURRENCE_WORD = rf"(?:{_RECURRENT_ADJECTIVE}|{_RECURRENCE}|refractory)"
 _OR = r"(?:,? (?:and/or|or) |\s?/\s?)"
 _EITHER_SETTING = compile_pattern(
     rf"\b{_OTHER_SETTING}(?: {_DISEASE})?(?:{_OR}(?:\w+ )?|, (?=\w+,? or ))(?={_RECURRENCE_WORD})"
-    rf"|{_RECURRENCE_WORD}(?: {_DISEASE})?(?:{_OR}(?:\w+ )?{_OTHER_SETTING}|, {_OTHER_SETTING},? or)\b"
-    rf"|diagnosed(?:{_OR}|,? and |, ){_RECURRENCE_WORD}|diagnosed{_OR}(?:previously|known|existing)"
-    r"|(?:ly diagnosed|untreated|presentation|de novo)\b.*\bor\b.*\b(?:progressing|relaps|recurrent)"
+    rf"|{_RECURRENCE_WORD}(?: {_DISEASE})?"
+    rf"(?:{_OR}(?:\w+ )?{_OTHER_SETTING}|, {_OTHER_SETTING},? or)\b"
+    rf"|diagnosed(?:{_OR}|,? and |, ){_RECURRENCE_WORD}"
+    rf"|diagnosed{_OR}(?:previously|known|existing|stable|(?:pre)?treated)"
+    r"|(?:ly diagnosed|untreated|presentation|de novo)\b.*\bor\b"
+    r".*\b(?:progressing|relaps|recurrent)"
     r"|\bor (?:a )?first diagnosis|\beither:? \(?[a1i]\)"
     r"|recurrent(?: and|\b.{0,40}advanced.{0,20}\bor) metastatic"
     r"|\bor\b[^.]{0,40}\bno (?:\w+ ){0,2}(?:standard|effective|curative|available)"
@@ -48,6 +55,7 @@ _NEGATION_BEFORE = compile_pattern(
     r"\b(?:no|not|without|absence|lack|free|prevent\w*|until|risk of)\b[^;:()]{0,60}$"
     r"|\b(?:non|before) $"
 )
+_NEGATING_PREFIX = compile_pattern(r"\bnon $")
 # "Prior treatment for newly diagnosed glioblastoma" is history, not the present setting.
 _TREATMENT_BEFORE = compile_pattern(
     r"\b(?:prior|previous|initial|received|completed|undergone|had)\b.*\b(?:for|of|as|in|when)"
@@ -61,6 +69,11 @@ _REFUSED_RECURRENCE = compile_pattern(
 )
 # "Solid tumours or newly diagnosed glioblastoma"
 _OTHER_DISEASE_BEFORE = compile_pattern(rf"{_DISEASE}(?:\s\(\w+\))?,? (?:or|and)(?: with| in)? $")
+# "Advanced pancreatic cancer, or recurrent glioblastoma", but not "refractory or recurrent".
+_ALTERNATIVE_BEFORE = compile_pattern(
+    r"^(?!.*(?:recur|relaps|progress|refractory|resistant|first|newly|untreated))"
+    r".*\bor (?:(?:patients|those|with|an?|suspected) )*$|\bRECIST.{0,10}\bor\b"
+)
 _FAST_GROWING_TUMOUR = compile_pattern(
     r"glioblastoma|\bGBM|(?:high grade|malignant|pontine) glioma"
 )
@@ -71,7 +84,8 @@ _EARLIER_TREATMENT = compile_pattern(
 )
 _LIMITED_TREATMENT = compile_pattern(
     r"\b(?:days?|weeks?|months?|years?|within|toxicit\w+|recover\w*|more than|intoleran\w+"
-    r"|hypersensitiv\w+|allerg\w+|requir\w+|other than (?:\w+ )?(?:standard|temoz)|interstitial|stereotactic)"
+    r"|hypersensitiv\w+|allerg\w+|requir\w+|other than (?:\w+ )?(?:standard|temoz)"
+    r"|interstitial|stereotactic|preclud\w+)"
 )
 
 
@@ -105,9 +119,11 @@ def read_disease_setting(statement: Statement) -> list[Evidence]:
         before, after = text[: mention.start()], text[mention.end() :]
         value = NEWLY_DIAGNOSED if mention["new"] else RECURRENT
         if statement.is_title:
-            evidence.append(Evidence(value, is_required=not _OTHER_DISEASE_BEFORE.search(before)))
+            is_optional = _OTHER_DISEASE_BEFORE.search(before) or _NEGATING_PREFIX.search(before)
+            evidence.append(Evidence(value, is_required=not is_optional))
         elif not _NEGATION_BEFORE.search(before) and not _TREATMENT_BEFORE.search(before):
-            evidence.append(Evidence(value, is_required=not is_conditional(before, after)))
+            is_required = not (is_conditional(before, after) or _ALTERNATIVE_BEFORE.search(before))
+            evidence.append(Evidence(value, is_required))
     if evidence and _EITHER_SETTING.search(text):
         return [Evidence(NEWLY_DIAGNOSED, False), Evidence(RECURRENT, False)]
     return evidence

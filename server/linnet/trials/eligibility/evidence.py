@@ -15,12 +15,15 @@ _PERMISSION = compile_pattern(
     r"|(?:may|can) (?:also |still )?(?:be|have|enrol|participate))"
 )
 _OPTION = compile_pattern(
-    r"\b(?:allowed|permi(?:tted|ssible)|acceptable|prefer\w*|not (?:be )?(?:required|mandatory|exclu\w+)"
-    r"|also (?:be )?(?:eligible|included|enrol\w+))"
+    r"\b(?:allowed|permi(?:tted|ssible)|acceptable|prefer\w*|need not|not need|even if"
+    r"|not (?:be )?(?:required|mandatory|exclu\w+)|also (?:be )?(?:eligible|included|enrol\w+)"
+    r"|eligible (?:as long as|provided))"
 )
 _CONDITION_BEFORE = compile_pattern(
-    r"\b(?:if|unless|when|in (?:the )?(?:case|event)|(?:may|can) have|except|other than|excluding)\b"
-    r"|\b(?:provided|as long as|likely)\b|^\W*(?:note\W+)?for (?!all\b)|\((?:only )?for\b[^)]*$"
+    r"\b(?:if|unless|when|in (?:the )?(?:case|event)|(?:may|can) (?:have|be)|except|other than"
+    r"|excluding|provided|as long as|likely)\b"
+    r"|^\W*(?:note\W+)?for (?!all\b)|\((?:only )?for\b[^)]*$"
+    r"|^(?:patients|participants|subjects) (?:with|who) [^,;]{3,60}(?<!and) (?:must|should)\b"
     r"|(?:^\W*in|\bfor (?:patients|participants|subjects|those))\b[^,:]*$"
     r"|\b(?:e\.?g\b|such as|for example)[^)]*$"
 )

@@ -26,10 +26,13 @@ _INDIFFERENCE = compile_pattern(
     r"(?:regardless|irrespective|independent) of[^,;.]{0,40}$|with or without[^,;.]{0,20}$"
 )
 _TEST_AFTER = compile_pattern(
-    r"^\W*(?:(?:status|state)\b(?! (?:confirmed|and evidence))|test|analys|assess|assay|determination"
-    r"|results?\b|inhibit|targeted)"
+    r"^\W*(?:(?:status|state)\b(?! (?:confirmed|and evidence))|test|analys|assess|assay|stud[yi]"
+    r"|determination|evaluation|results?\b|inhibit|targeted)"
 )
-_TEST_BEFORE = compile_pattern(r"(?:test\w*|submitted|available|assessment|analysis) (?:for|of) $")
+_TEST_BEFORE = compile_pattern(
+    r"(?:test\w*|submitted|available|assessment|analysis|determination|evaluation|results?)"
+    r" (?:for|of) $"
+)
 # An exclusion of one subgroup of a status says nothing about the rest of that status.
 _SUBGROUP = compile_pattern(r"oligodendro|resected|unless|except|\bif\b|^(?!.*IDH\W?1).*IDH\W?2")
 _ALTERNATIVE_BEFORE = compile_pattern(
@@ -37,6 +40,7 @@ _ALTERNATIVE_BEFORE = compile_pattern(
 )
 _ALTERNATIVE_AFTER = compile_pattern(r"^\s*or (?!indeterminate|unknown|gliosarcoma)")
 _USUALLY_WILDTYPE = compile_pattern(r"glioblastoma|GBM|\bother\b")
+_GLIOBLASTOMA = compile_pattern(r"glioblastoma|\bGBM")
 _DIAGNOSIS_AFTER = compile_pattern(
     r"(?:,|\bor\b) (?:[^\s,]+ ){0,4}?(?:anaplastic|other|diffuse midline|oligodendro|ependymoma"
     r"|medullo|meningioma|brain metasta|astrocytoma)"
@@ -59,11 +63,12 @@ _IDH_MARKER = _Marker(
     "mutant",
     compile_pattern(
         rf"(?P<negative>{_IDH}{_WILDTYPE}|{_WILDTYPE} (?:for )?{_IDH}(?:mutation)?)"
-        rf"|(?P<positive>{_IDH}(?:muta(?:nt(?: status)?|ted|tions?)\b|mut\b|m\b|positive|expression)"
+        rf"|(?P<positive>{_IDH}(?:muta(?:nt(?: status)?|ted|tions?)|mut|m|positive|expression)\b"
         rf"|muta(?:nt|ted|tions? (?:in|of)(?: the| either)?) {_IDH})"
     ),
     compile_pattern(
-        rf"IDH.{{0,10}}(?:{_WILDTYPE}\W+(?:or |and )?muta|muta\w+\W+(?:or |and )?(?:wild|wt\b|not\b))"
+        rf"IDH.{{0,10}}(?:{_WILDTYPE}\W+(?:or |and )?muta"
+        r"|muta\w+\W+(?:or |and )?(?:wild|wt\b|not\b))"
     ),
 )
 _MGMT_MARKER = _Marker(
@@ -84,7 +89,11 @@ _MGMT_MARKER = _Marker(
 
 
 def read_idh_status(statement: Statement) -> list[Evidence]:
-    return _read_marker(_IDH_MARKER, statement)
+    if evidence := _read_marker(_IDH_MARKER, statement):
+        return evidence
+    # Glioblastoma is IDH-wildtype, so a trial that accepts it cannot require a mutation.
+    accepts_glioblastoma = _GLIOBLASTOMA.search(statement.text) and not is_refusal(statement)
+    return [Evidence("wildtype", is_required=False)] if accepts_glioblastoma else []
 
 
 def read_mgmt_status(statement: Statement) -> list[Evidence]:

@@ -27,9 +27,15 @@ _THRESHOLD = compile_pattern(
     r"(?<![\d.])(?P<numbers>\d{1,3}(?!\d)(?:%?(?:[\s,/~\-‐‑–]|or|to|and|through)+\d{1,3}(?![\d.]\d|\d))*)"
     r"\s?(?:%|percent|points?)?\s?(?P<suffix>\+|(?:or|and) \w+)?"
 )
-# "At least 70 on the Karnofsky scale"
+# "At least 70 on the Karnofsky scale", "Performance score ≥ 60 (Karnofsky for adults…"
 _LEADING_THRESHOLD = compile_pattern(
     r"[^\d,;]{0,30}\d[\d\s,%\-–]*(?:(?:or|to) \w+%? )?(?:on|by|per|according to) (?:the )?$"
+    r"|performance [^\d,;(]{0,30}\d0\s?%?\s?\($"
+)
+# "KPS ≥ 70 at a first recurrence and ≥ 60 at a second", unless that is another scale's limit.
+_SECOND_KPS_LIMIT = compile_pattern(
+    r"(?:Karn|KPS)\D*([2-9]0)(?:(?!Lansk|LPS)[^;\d]){0,50}(?:(?:\b(?:and|or)\s|\()[≥>=\s]+(?!\1)"
+    r"[2-9]0\b|\bor KPS\D{0,12}[2-9]0|\(if\b|except for|unless)"
 )
 # "³" and "£" are what "≥" and "≤" become when pasted from the Symbol font.
 _GREATER = compile_pattern(r"[>≥⩾≧＞³]|\b(?:greater|more|above|higher|over|least|minimum|superior)")
@@ -45,7 +51,7 @@ _SCALE_ALTERNATIVE = compile_pattern(
 
 def read_minimum_kps(statement: Statement) -> list[Evidence]:
     return [
-        Evidence(str(min(scores)), is_required=not _offers_either_scale(statement.text))
+        Evidence(str(min(scores)), is_required=_has_single_kps_limit(statement.text))
         for scores in _list_accepted_scores(statement, "kps", KPS_SCORES)
         if max(scores) == max(KPS_SCORES) and min(scores) > 10
     ]
@@ -99,6 +105,10 @@ def _select_scores(operator_text: str, threshold: re.Match[str], scores: range) 
     if limit in scores and (has_suffix_operator or _INCLUSIVE.search(operator)):
         selected.add(limit)
     return set(scores) - selected if _NEGATED.search(operator) else selected
+
+
+def _has_single_kps_limit(text: str) -> bool:
+    return not _offers_either_scale(text) and not _SECOND_KPS_LIMIT.search(text)
 
 
 def _offers_either_scale(text: str) -> bool:

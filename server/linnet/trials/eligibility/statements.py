@@ -3,6 +3,7 @@
 import re
 from collections.abc import Iterator
 from dataclasses import dataclass
+from itertools import pairwise
 
 from linnet.trials.eligibility.criteria import (
     MAX_HEADING_LENGTH,
@@ -14,7 +15,11 @@ from linnet.trials.eligibility.patterns import compile_pattern
 # A longer run of text has lost its punctuation, so its clauses cannot be told apart.
 MAX_SENTENCE_LENGTH = 700
 
-_SENTENCE_END = re.compile(r"(?<=[.;])(?<!e\.g\.)(?<!i\.e\.)(?<!vs\.)\s+(?=[A-Z]|\(\d)")
+_SENTENCE_END = re.compile(
+    r"(?<=[.;])(?<!e\.g\.)(?<!i\.e\.)(?<!vs\.)\s+(?=[A-Z]|\(\d|\d{1,2}[.)]\s?[A-Z])"
+    # Older records run labelled fields together without punctuation.
+    r"|\s(?=(?:Performance status|Life expectancy|Hematopoietic):)"
+)
 _COHORT = compile_pattern(
     r"\b(?:cohort|arm|strat(?:um|a)|part|(?<!oncology\s)group|phase|module|sub ?study"
     r"|sub ?protocol|aim)s? #?(?:\d+[a-z]?|(?-i:[A-H]\d?|I{1,3}[ab]?|IV))\b(?! (?:clinical )?trial)"
@@ -36,6 +41,8 @@ _ALTERNATIVES_INTRODUCTION = compile_pattern(
     r"|\b(?:includ(?:e|es|ing)|eligible \w+(?: \w+)?|limited to):?$"
 )
 _ENDS_WITH_OR = compile_pattern(r"\bor\W*$")
+# The Lansky scale replaces the Karnofsky scale for children. It is not a way around it.
+_CHILD_SCALE = compile_pattern(r"\bLansky")
 _STARTS_WITH_OR = compile_pattern(r"^\W*or\b")
 
 
@@ -102,8 +109,11 @@ def _find_cohort(text: str) -> str | None:
 
 
 def _is_alternative(criteria: list[Criterion], index: int, parents: list[Criterion]) -> bool:
-    return (
-        any(_ALTERNATIVES_INTRODUCTION.search(parent.text) for parent in parents if parent.depth)
-        or any(_ENDS_WITH_OR.search(item.text) for item in criteria[max(index - 1, 0) : index + 1])
-        or any(_STARTS_WITH_OR.search(item.text) for item in criteria[index : index + 2])
+    if any(_ALTERNATIVES_INTRODUCTION.search(parent.text) for parent in parents if parent.depth):
+        return True
+    texts = [criterion.text for criterion in criteria[max(index - 1, 0) : index + 2]]
+    return any(
+        _ENDS_WITH_OR.search(first) or _STARTS_WITH_OR.search(second)
+        for first, second in pairwise(texts)
+        if not _CHILD_SCALE.search(f"{first} {second}")
     )
