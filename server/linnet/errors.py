@@ -81,5 +81,6 @@ def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(PoolTimeoutError)
     @app.exception_handler(RedisError)
     async def handle_dependency_error(_: Request, error: Exception) -> JSONResponse:
-        logger.error("PostgreSQL or Redis is unavailable: %s", error)
+        # The lines after the first hold the whole SQL statement.
+        logger.error("PostgreSQL or Redis is unavailable: %s", str(error).partition("\n")[0])
         return ServiceUnavailableError("A backing service is unavailable").to_response()
