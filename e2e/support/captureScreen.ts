@@ -54,7 +54,7 @@ async function captureFullLength(page: Page, width: number) {
 }
 
 /** A browser has no system text size. As on a phone, icons and the tab bar do not grow. */
-function doubleTextSize(page: Page) {
+export function doubleTextSize(page: Page) {
   const textRules = Array.from({ length: 80 }, (_, size) => {
     const selector = `[style*="font-size: ${size}px"]:not([style*="material-community"], nav *)`;
     return `${selector} { font-size: ${2 * size}px !important; line-height: 1.3 !important }`;

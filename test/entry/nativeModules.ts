@@ -31,6 +31,7 @@ jest.mock('expo-sqlite', () => ({
 jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('@react-native-documents/viewer', () => ({}));
 jest.mock('expo-audio', () => ({}));
+jest.mock('expo-intent-launcher', () => ({}));
 
 // jest-expo's native module resolves every call to undefined.
 jest.mock('expo-notifications', () => ({
