@@ -5,7 +5,7 @@ from alembic import op
 revision = "0001"
 down_revision = None
 
-EXTENSIONS = ("pg_trgm", "cube", "earthdistance")
+EXTENSIONS = ("pg_trgm", "fuzzystrmatch", "cube", "earthdistance")
 
 
 def upgrade() -> None:

@@ -19,6 +19,102 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_accounts_email")),
     )
     op.create_table(
+        "condition_catalogue_version",
+        sa.Column("source_checksum", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("source_checksum", name=op.f("pk_condition_catalogue_version")),
+    )
+    op.create_table(
+        "condition_codes",
+        sa.Column("code", sa.Text(collation="C"), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("label", sa.Text(), nullable=True),
+        sa.PrimaryKeyConstraint("code", name=op.f("pk_condition_codes")),
+    )
+    op.create_table(
+        "condition_terms",
+        sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("code", sa.Text(collation="C"), nullable=False),
+        sa.Column("label", sa.Text(), nullable=True),
+        sa.Column("tumour_type", sa.Text(), nullable=True),
+        sa.Column("words", sa.Text(), nullable=False),
+        sa.Column("joined_words", sa.Text(collation="C"), nullable=True),
+        sa.Column("is_short", sa.Boolean(), nullable=False),
+        sa.Column("weight", sa.Double(), nullable=False),
+        sa.Column("priority", sa.Double(), nullable=False),
+        sa.Column(
+            "search_vector",
+            postgresql.TSVECTOR(),
+            sa.Computed("to_tsvector('simple', words)", persisted=True),
+            nullable=False,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_condition_terms")),
+    )
+    op.create_index(
+        op.f("ix_condition_terms_joined_words"),
+        "condition_terms",
+        ["joined_words"],
+        unique=False,
+        postgresql_where="joined_words IS NOT NULL",
+    )
+    op.create_index(
+        op.f("ix_condition_terms_search_vector"),
+        "condition_terms",
+        ["search_vector"],
+        unique=False,
+        postgresql_using="gin",
+    )
+    op.create_index(
+        "ix_condition_terms_short",
+        "condition_terms",
+        ["search_vector"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_where="is_short",
+    )
+    op.create_table(
+        "condition_words",
+        sa.Column("word", sa.Text(collation="C"), nullable=False),
+        sa.Column("canonical_word", sa.Text(), nullable=False),
+        sa.Column("weight", sa.Double(), nullable=False),
+        sa.Column("priority", sa.Double(), nullable=False),
+        sa.Column("is_everyday", sa.Boolean(), nullable=False),
+        sa.Column(
+            "stem",
+            sa.Text(),
+            sa.Computed(
+                "coalesce((ts_lexize('english_stem', canonical_word))[1], canonical_word)",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "phonetic_key",
+            sa.Text(),
+            sa.Computed("dmetaphone(word)", persisted=True),
+            nullable=False,
+        ),
+        sa.PrimaryKeyConstraint("word", name=op.f("pk_condition_words")),
+    )
+    op.create_index(
+        "ix_condition_words_everyday",
+        "condition_words",
+        ["word"],
+        unique=False,
+        postgresql_where="is_everyday",
+    )
+    op.create_index(
+        op.f("ix_condition_words_phonetic_key"), "condition_words", ["phonetic_key"], unique=False
+    )
+    op.create_index(op.f("ix_condition_words_stem"), "condition_words", ["stem"], unique=False)
+    op.create_index(
+        op.f("ix_condition_words_word"),
+        "condition_words",
+        ["word"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"word": "gin_trgm_ops"},
+    )
+    op.create_table(
         "sign_in_codes",
         sa.Column("email_hmac", sa.Text(), nullable=False),
         sa.Column("code_hmac", sa.Text(), nullable=False),
@@ -1251,5 +1347,36 @@ def downgrade() -> None:
     )
     op.drop_table("towns")
     op.drop_table("sign_in_codes")
+    op.drop_index(
+        op.f("ix_condition_words_word"),
+        table_name="condition_words",
+        postgresql_using="gin",
+        postgresql_ops={"word": "gin_trgm_ops"},
+    )
+    op.drop_index(op.f("ix_condition_words_stem"), table_name="condition_words")
+    op.drop_index(op.f("ix_condition_words_phonetic_key"), table_name="condition_words")
+    op.drop_index(
+        "ix_condition_words_everyday", table_name="condition_words", postgresql_where="is_everyday"
+    )
+    op.drop_table("condition_words")
+    op.drop_index(
+        "ix_condition_terms_short",
+        table_name="condition_terms",
+        postgresql_using="gin",
+        postgresql_where="is_short",
+    )
+    op.drop_index(
+        op.f("ix_condition_terms_search_vector"),
+        table_name="condition_terms",
+        postgresql_using="gin",
+    )
+    op.drop_index(
+        op.f("ix_condition_terms_joined_words"),
+        table_name="condition_terms",
+        postgresql_where="joined_words IS NOT NULL",
+    )
+    op.drop_table("condition_terms")
+    op.drop_table("condition_codes")
+    op.drop_table("condition_catalogue_version")
     op.drop_table("accounts")
     # ### end Alembic commands ###

@@ -1,0 +1,80 @@
+"""Orders the terms that a search retrieved."""
+
+import math
+from collections.abc import Iterable
+from typing import NamedTuple
+
+from linnet.conditions.vocabulary import CLOSE_SIMILARITY, QueryWord
+
+# A term that lacks some of the query's words is listed only if it meets both of these.
+MIN_PARTIAL_TERM_COVERAGE = 0.6
+MIN_PARTIAL_QUERY_COVERAGE = 0.25
+MIN_FRACTION_OF_BEST_SCORE = 0.4
+
+
+class Candidate(NamedTuple):
+    id: int
+    code: str
+    title: str
+    label: str | None
+    tumour_type: str | None
+    words: str
+    weight: float
+    priority: float
+    # The term equals the query, apart from spaces.
+    is_exact: bool
+
+
+def rank_candidates(
+    candidates: Iterable[Candidate], query_words: list[QueryWord]
+) -> list[Candidate]:
+    """Return the candidates that are worth listing, best first, with one for each condition."""
+    scores = {candidate: _score_candidate(candidate, query_words) for candidate in candidates}
+    min_score = max(scores.values(), default=0) * MIN_FRACTION_OF_BEST_SCORE
+    ranked: list[Candidate] = []
+    for candidate in sorted(scores, key=lambda candidate: (-scores[candidate], candidate.id)):
+        if scores[candidate] <= min_score:
+            break
+        if not any(_is_duplicate(candidate, listed) for listed in ranked):
+            ranked.append(candidate)
+    return ranked
+
+
+def _score_candidate(candidate: Candidate, query_words: list[QueryWord]) -> float:
+    """Combine how much of the query the term explains with how much of the term was typed."""
+    if candidate.is_exact:
+        return candidate.priority
+
+    term_words = candidate.words.split()
+    matched_query_weight = 0.0
+    matched_term_weights = {}
+    is_partial = False
+    has_close_match = False
+    for query_word in query_words:
+        alternatives = query_word.alternatives
+        matching_words = [word for word in term_words if word in alternatives]
+        if not matching_words:
+            is_partial = True
+            continue
+        best_word = max(matching_words, key=lambda word: alternatives[word].similarity)
+        best = alternatives[best_word]
+        matched_query_weight += query_word.weight * best.similarity
+        matched_term_weights[best_word] = best.weight * math.sqrt(best.similarity)
+        has_close_match |= best.similarity >= CLOSE_SIMILARITY
+
+    query_coverage = matched_query_weight / sum(word.weight for word in query_words)
+    term_coverage = min(1, sum(matched_term_weights.values()) / candidate.weight)
+    if is_partial and (
+        not has_close_match
+        or term_coverage < MIN_PARTIAL_TERM_COVERAGE
+        or query_coverage < MIN_PARTIAL_QUERY_COVERAGE
+    ):
+        return 0
+    return candidate.priority * query_coverage * math.sqrt(term_coverage)
+
+
+def _is_duplicate(candidate: Candidate, listed: Candidate) -> bool:
+    """An official entry adds nothing to a listed entry that has its code or a more exact one."""
+    if candidate.label is None:
+        return listed.code.startswith(candidate.code)
+    return candidate.label == listed.label

@@ -1,0 +1,102 @@
+import re
+
+from sqlalchemy import select, text
+from sqlalchemy.orm import Session
+
+from linnet.conditions.models import CatalogueVersion, ConditionCode
+from linnet.conditions.normalisation import split_words
+from linnet.conditions.ranking import Candidate, rank_candidates
+from linnet.conditions.schemas import ConditionMatch
+from linnet.conditions.vocabulary import CLOSE_SIMILARITY, QueryWord, expand_words
+from linnet.errors import ServiceUnavailableError
+
+MAX_RESULT_COUNT = 12
+MAX_QUERY_WORD_COUNT = 12
+
+# A category, then optionally a subcategory with or without its dot.
+_CODE = re.compile(r"([A-Z](?:\d[\dA-Z]|A\d))[.,]?([\dA-Z]{0,4})")
+
+_CANDIDATES_QUERY = text("""
+    SELECT term.id, code, title, term.label, tumour_type, words, weight, priority,
+           joined_words IS NOT DISTINCT FROM :joined_words AS is_exact
+    FROM (
+        SELECT * FROM condition_terms WHERE joined_words = :joined_words
+        UNION ALL (
+            SELECT * FROM condition_terms
+            WHERE search_vector @@ CAST(:all_words AS tsquery)
+            ORDER BY priority / sqrt(weight) DESC, id
+            LIMIT 80
+        )
+        UNION ALL (
+            -- Short terms that may be contained in a longer query.
+            SELECT * FROM condition_terms
+            WHERE search_vector @@ CAST(:any_word AS tsquery) AND is_short
+            ORDER BY priority * ts_rank(search_vector, CAST(:any_word AS tsquery), 2) DESC, id
+            LIMIT 40
+        )
+    ) AS term
+    JOIN condition_codes USING (code)
+""")
+
+
+def find_conditions(
+    session: Session, query: str, prefers_tumour_types: bool = False
+) -> list[ConditionMatch]:
+    """Return the best matches for a code or a name. Raise if the catalogue is not loaded."""
+    matches = _find_by_code(session, query) or _find_by_name(session, query)
+    if not matches and session.scalar(select(CatalogueVersion)) is None:
+        raise ServiceUnavailableError("Conditions are not loaded: run `linnet load-conditions`")
+    if prefers_tumour_types:
+        matches.sort(key=lambda match: match.tumour_type is None)
+    return matches[:MAX_RESULT_COUNT]
+
+
+def _find_by_code(session: Session, query: str) -> list[ConditionMatch]:
+    """Return the code that query spells, followed by its subcategories."""
+    code_match = _CODE.fullmatch("".join(query.upper().split()))
+    if code_match is None:
+        return []
+    prefix = ".".join(filter(None, code_match.groups()))
+    rows = session.scalars(
+        select(ConditionCode)
+        .where(ConditionCode.code >= prefix, ConditionCode.code < f"{prefix}~")
+        .order_by(ConditionCode.code)
+        .limit(MAX_RESULT_COUNT)
+    )
+    return [_build_match(row, tumour_type=None) for row in rows]
+
+
+def _find_by_name(session: Session, query: str) -> list[ConditionMatch]:
+    words = split_words(query)[:MAX_QUERY_WORD_COUNT]
+    query_words = expand_words(session, words)
+    all_clauses = _build_clauses(query_words, min_similarity=0)
+    close_clauses = _build_clauses(query_words, CLOSE_SIMILARITY) if len(all_clauses) > 1 else []
+    rows = session.execute(
+        _CANDIDATES_QUERY,
+        {
+            "joined_words": "".join(words),
+            "all_words": " & ".join(all_clauses) or None,
+            "any_word": " | ".join(close_clauses) or None,
+        },
+    )
+    candidates = rank_candidates(map(Candidate._make, rows), query_words)
+    return [_build_match(candidate, candidate.tumour_type) for candidate in candidates]
+
+
+def _build_clauses(query_words: list[QueryWord], min_similarity: float) -> list[str]:
+    """Return a tsquery clause for each query word that has alternatives of min_similarity."""
+    word_groups = (
+        [
+            word
+            for word, match in query_word.alternatives.items()
+            if match.similarity >= min_similarity
+        ]
+        for query_word in query_words
+    )
+    # Catalogue words hold only letters and digits, so they need no quoting.
+    return [f"({' | '.join(words)})" for words in word_groups if words]
+
+
+def _build_match(entry: ConditionCode | Candidate, tumour_type: str | None) -> ConditionMatch:
+    label = entry.label or entry.title
+    return ConditionMatch(code=entry.code, label=label, title=entry.title, tumour_type=tumour_type)

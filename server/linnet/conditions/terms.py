@@ -1,0 +1,94 @@
+"""Lists the names by which a condition can be found, each with its priority."""
+
+import re
+from collections import defaultdict
+from collections.abc import Iterable, Iterator
+from typing import NamedTuple
+
+from linnet.conditions.normalisation import split_words
+from linnet.conditions.sources import Abbreviation, EverydayEntry, OfficialEntry
+from linnet.tumours import TumourType
+
+COMMON_PRIORITY = 1.0
+EVERYDAY_PRIORITY = 0.9
+OFFICIAL_PRIORITY = 0.72
+# By a code's first letter: pregnancy and newborns, injuries, and external causes.
+PRIORITY_BY_CHAPTER = (
+    dict.fromkeys("OP", 0.55) | dict.fromkeys("ST", 0.5) | dict.fromkeys("VWXY", 0.35)
+)
+# A synonym or inclusion term ranks just below a displayed name that matches as well.
+SYNONYM_FACTOR = 0.97
+
+# The classification puts words that a diagnosis may omit in brackets.
+_OPTIONAL_TEXT = re.compile(r"\(.*?\)|\[.*?\]|not elsewhere classified")
+
+
+class Term(NamedTuple):
+    code: str
+    label: str | None
+    tumour_type: str | None
+    priority: float
+    words: list[str]
+    required_words: list[str]
+
+
+def list_terms(
+    tumour_types: Iterable[TumourType],
+    everyday_entries: list[EverydayEntry],
+    official_entries: list[OfficialEntry],
+) -> list[Term]:
+    """Return every name. Of two terms with equal scores, the earlier one ranks first."""
+    terms: list[Term] = []
+    for tumour in tumour_types:
+        names = [tumour.name, *tumour.synonyms]
+        terms += _build_terms(tumour.code, names, EVERYDAY_PRIORITY, tumour.name, tumour.name)
+    for entry in everyday_entries:
+        priority = COMMON_PRIORITY if entry.is_common else EVERYDAY_PRIORITY
+        terms += _build_terms(entry.code, [entry.label, *entry.synonyms], priority, entry.label)
+
+    unknown_codes = {term.code for term in terms} - {entry.code for entry in official_entries}
+    if unknown_codes:
+        raise ValueError(f"Codes are not in ICD-10-CM: {', '.join(sorted(unknown_codes))}")
+
+    for code, _, names in official_entries:
+        terms += _build_terms(code, names, PRIORITY_BY_CHAPTER.get(code[0], OFFICIAL_PRIORITY))
+    return terms
+
+
+def abbreviate_terms(terms: list[Term], abbreviations: list[Abbreviation]) -> list[Term]:
+    """Return a shortened copy of each term for each abbreviation whose phrase it contains."""
+    abbreviations_by_first_word = defaultdict(list)
+    for abbreviation in abbreviations:
+        abbreviations_by_first_word[abbreviation.phrase.split()[0]].append(abbreviation)
+
+    abbreviated_terms = []
+    for term in terms:
+        for word in sorted(abbreviations_by_first_word.keys() & term.words):
+            for abbreviation in abbreviations_by_first_word[word]:
+                words = _abbreviate_words(term.words, abbreviation)
+                if words != term.words:
+                    required = _abbreviate_words(term.required_words, abbreviation)
+                    abbreviated_terms.append(term._replace(words=words, required_words=required))
+    return abbreviated_terms
+
+
+def _abbreviate_words(words: list[str], abbreviation: Abbreviation) -> list[str]:
+    padded_text = f" {' '.join(words)} "
+    return padded_text.replace(f" {abbreviation.phrase} ", f" {abbreviation.short_form} ").split()
+
+
+def _build_terms(
+    code: str,
+    names: list[str],
+    priority: float,
+    label: str | None = None,
+    tumour_type: str | None = None,
+) -> Iterator[Term]:
+    """names[0] is the displayed name."""
+    for index, name in enumerate(names):
+        words = split_words(name)
+        required_text, optional_count = _OPTIONAL_TEXT.subn(" ", name)
+        required_words = split_words(required_text) if optional_count else words
+        if required_words:
+            factor = 1 if index == 0 else SYNONYM_FACTOR
+            yield Term(code, label, tumour_type, priority * factor, words, required_words)

@@ -1,0 +1,123 @@
+import pytest
+
+
+def test_result_has_an_everyday_label_and_the_official_title(search_conditions):
+    items = search_conditions("hypertension")
+
+    assert items[0] == {
+        "code": "I10",
+        "label": "High blood pressure",
+        "title": "Essential (primary) hypertension",
+        "tumourType": None,
+    }
+
+
+@pytest.mark.parametrize(
+    ("query", "expected_label"),
+    [
+        pytest.param("meniere", "Ménière’s disease", id="missing accents"),
+        pytest.param("Crohn’s", "Crohn’s disease", id="curly apostrophe"),
+        pytest.param("  EPILEPSY ", "Epilepsy", id="case and spaces"),
+        pytest.param("fits", "Seizures", id="lay term"),
+        pytest.param("broken collarbone", "Fracture of clavicle", id="equivalent words"),
+        pytest.param("oesophageal varices", "Esophageal varices", id="UK spelling"),
+        pytest.param("ME", "ME/chronic fatigue syndrome", id="abbreviation that is a word"),
+        pytest.param("c.o.p.d.", "COPD", id="abbreviation with dots"),
+        pytest.param("IBS-C", "Irritable bowel syndrome with constipation", id="abbreviated part"),
+        pytest.param("hayfever", "Hay fever", id="missing space"),
+        pytest.param("heart burn", "Heartburn", id="extra space"),
+        pytest.param("diabetes type I", "Type 1 diabetes", id="Roman numeral and word order"),
+        pytest.param("constipated", "Constipation", id="inflection"),
+        pytest.param("ashtma", "Asthma", id="transposed letters"),
+        pytest.param("newmonia", "Pneumonia", id="phonetic spelling"),
+        pytest.param("epil", "Epilepsy", id="partial word"),
+        pytest.param("ulcerative c", "Ulcerative colitis", id="first letter of the last word"),
+        pytest.param("I get terrible migraines", "Migraine", id="sentence"),
+        pytest.param("cardiospasm", "Achalasia of cardia", id="inclusion term"),
+    ],
+)
+def test_first_result(search_conditions, query, expected_label):
+    assert search_conditions(query)[0]["label"] == expected_label
+
+
+def test_valid_word_is_not_corrected_to_its_more_common_opposite(search_conditions):
+    items = search_conditions("hypermagnesaemia")
+
+    assert "Low magnesium" not in [item["label"] for item in items]
+
+
+@pytest.mark.parametrize("query", ["G40.909", "g40909", "G40 909", "g40,909"])
+def test_code_is_found_however_it_is_punctuated(search_conditions, query):
+    assert search_conditions(query)[0]["code"] == "G40.909"
+
+
+def test_category_is_followed_by_its_subcategories(search_conditions):
+    items = search_conditions("D32")
+
+    assert [item["code"] for item in items] == ["D32", "D32.0", "D32.1", "D32.9"]
+
+
+def test_seven_character_code_is_found(search_conditions):
+    assert search_conditions("S72001A")[0]["code"] == "S72.001A"
+
+
+def test_text_shaped_like_a_code_is_searched_by_name(search_conditions):
+    assert search_conditions("B12")[0]["code"] == "E53.8"
+
+
+def test_external_causes_rank_after_diseases(search_conditions):
+    chapters = [item["code"][0] for item in search_conditions("rat")]
+
+    assert chapters.index("A") < chapters.index("W")
+
+
+def test_listed_code_hides_its_official_title_and_parents(search_conditions):
+    codes = [item["code"] for item in search_conditions("asthma")]
+
+    assert [code for code in codes if "J45.909".startswith(code)] == ["J45.909"]
+
+
+def test_tumour_type_is_returned_with_its_site_code(search_conditions):
+    item = search_conditions("GBM")[0]
+
+    assert (item["tumourType"], item["code"]) == ("Glioblastoma", "C71.9")
+
+
+def test_site_code_implies_no_tumour_type(search_conditions):
+    items = search_conditions("C71.9", prefersTumourTypes=True)
+
+    assert [item["tumourType"] for item in items] == [None]
+
+
+@pytest.mark.parametrize(
+    ("prefers_tumour_types", "expected_label"),
+    [(False, "Non-Hodgkin lymphoma"), (True, "Primary CNS lymphoma")],
+)
+def test_tumour_types_rank_first_on_request(
+    search_conditions, prefers_tumour_types, expected_label
+):
+    items = search_conditions("lymphoma", prefersTumourTypes=prefers_tumour_types)
+
+    assert items[0]["label"] == expected_label
+
+
+def test_results_are_limited_to_12(search_conditions):
+    assert len(search_conditions("cancer")) == 12
+
+
+@pytest.mark.parametrize("query", ["qwerty", "the", "%", "' & | !(:*", "脳腫瘍", "🙂", "x" * 200])
+def test_query_without_a_match_returns_no_items(search_conditions, query):
+    assert search_conditions(query) == []
+
+
+def test_query_that_grows_when_normalised_is_accepted(search_conditions):
+    assert search_conditions("ﬃ" * 200) == []
+
+
+@pytest.mark.parametrize("query", ["", "  ", "\x00", "x" * 201, None])
+def test_blank_or_overlong_query_returns_422(patient, query):
+    assert patient.post("/conditions/search", json={"query": query}).status_code == 422
+
+
+def test_search_requires_authentication(client):
+    assert client.post("/conditions/search", json={"query": "asthma"}).status_code == 401
