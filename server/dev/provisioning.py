@@ -10,7 +10,7 @@ from psycopg import sql
 from redis import RedisError
 from sqlalchemy import make_url
 
-from dev.environment import SERVER_DIRECTORY
+from linnet.preparation import ALEMBIC_CONFIG_PATH
 from linnet.redis_client import get_redis
 from linnet.settings import get_settings
 
@@ -38,7 +38,7 @@ def migrate_database() -> None:
 
 
 def load_alembic_config() -> Config:
-    return Config(SERVER_DIRECTORY / "alembic.ini")
+    return Config(ALEMBIC_CONFIG_PATH)
 
 
 def delete_namespace() -> None:

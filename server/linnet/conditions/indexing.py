@@ -9,6 +9,8 @@ from linnet.conditions.sources import EverydayEntry, OfficialEntry
 from linnet.conditions.terms import EVERYDAY_PRIORITY, OFFICIAL_PRIORITY, Term
 
 MAX_SHORT_TERM_WORD_COUNT = 3
+# Less than the weight of the most frequent word.
+MINOR_WORD_WEIGHT = 1.5
 
 
 class CodeRow(NamedTuple):
@@ -44,22 +46,30 @@ def build_code_rows(
     return [CodeRow(entry.code, entry.title, labels.get(entry.code)) for entry in official_entries]
 
 
-def build_word_rows(terms: list[Term], canonical_words: dict[str, str]) -> list[WordRow]:
+def build_word_rows(
+    terms: list[Term], canonical_words: dict[str, str], minor_words: set[str]
+) -> list[WordRow]:
     occurrence_counts = Counter(word for term in terms for word in term.words)
-    occurrence_counts.update(canonical_words.keys())
+    listed_words = sorted(canonical_words.keys() | minor_words)
+    occurrence_counts.update(listed_words)
     # Equivalent words share a count, so that "broken" weighs no more than "fracture".
     group_counts = Counter[str]()
     for word, count in occurrence_counts.items():
         group_counts[canonical_words.get(word, word)] += count
+    weights = {
+        word: math.log(1 + len(terms) / group_counts[canonical_words.get(word, word)])
+        for word in occurrence_counts
+    }
+    weights |= dict.fromkeys(minor_words, MINOR_WORD_WEIGHT)
 
     ascending_terms = sorted(terms, key=lambda term: term.priority)
-    priorities = dict.fromkeys(canonical_words, EVERYDAY_PRIORITY)
-    priorities |= {word: term.priority for term in ascending_terms for word in term.words}
+    priorities = {word: term.priority for term in ascending_terms for word in term.words}
+    priorities |= {word: max(priorities.get(word, 0), EVERYDAY_PRIORITY) for word in listed_words}
     return [
         WordRow(
             word=word,
             canonical_word=canonical_words.get(word, word),
-            weight=math.log(1 + len(terms) / group_counts[canonical_words.get(word, word)]),
+            weight=weights[word],
             priority=priorities[word],
             is_everyday=priorities[word] > OFFICIAL_PRIORITY,
         )

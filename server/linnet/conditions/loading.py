@@ -11,7 +11,7 @@ from sqlalchemy.orm import Session
 
 from linnet.conditions import indexing, sources
 from linnet.conditions.models import CatalogueVersion, ConditionCode, ConditionTerm, ConditionWord
-from linnet.conditions.terms import abbreviate_terms, list_terms
+from linnet.conditions.terms import list_substituted_terms, list_terms
 from linnet.database import Base, open_session
 from linnet.tumours import list_tumour_types
 
@@ -52,8 +52,10 @@ def _rebuild_catalogue(session: Session) -> None:
     everyday_entries = sources.read_everyday_entries()
     official_entries = sources.read_official_entries()
     terms = list_terms(list_tumour_types(), everyday_entries, official_entries)
-    terms += abbreviate_terms(terms, sources.read_abbreviations())
-    word_rows = indexing.build_word_rows(terms, sources.read_canonical_words())
+    terms += list_substituted_terms(terms, sources.read_substitutions())
+    word_rows = indexing.build_word_rows(
+        terms, sources.read_canonical_words(), sources.read_minor_words()
+    )
     term_rows = indexing.build_term_rows(terms, word_rows)
     code_rows = indexing.build_code_rows(everyday_entries, official_entries)
 

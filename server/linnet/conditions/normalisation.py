@@ -43,6 +43,11 @@ def split_words(text: str) -> list[str]:
     return words
 
 
+def fold_unfinished_spelling(word: str) -> str:
+    """Rewrite a word that stops inside a UK spelling: "leuka" to "leuke", "tumou" to "tumor"."""
+    return re.sub("ou$", "or", re.sub("(?<=..)[ao]$", "e", word))
+
+
 def _fold_characters(text: str) -> str:
     decomposed_text = unicodedata.normalize("NFKD", _APOSTROPHE.sub("", text))
     return _COMBINING_MARK.sub("", decomposed_text).casefold().translate(_LIGATURES)

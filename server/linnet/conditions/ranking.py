@@ -6,10 +6,12 @@ from typing import NamedTuple
 
 from linnet.conditions.vocabulary import CLOSE_SIMILARITY, QueryWord
 
-# A term that lacks some of the query's words is listed only if it meets both of these.
+# A term that lacks a query word, other than a minor one, is listed only if it meets both.
 MIN_PARTIAL_TERM_COVERAGE = 0.6
 MIN_PARTIAL_QUERY_COVERAGE = 0.25
 MIN_FRACTION_OF_BEST_SCORE = 0.4
+# Enough to win between similar matches, but not to put "Brain metastases" above "Brain cancer".
+PREFERRED_TUMOUR_FACTOR = 1.25
 
 
 class Candidate(NamedTuple):
@@ -26,10 +28,13 @@ class Candidate(NamedTuple):
 
 
 def rank_candidates(
-    candidates: Iterable[Candidate], query_words: list[QueryWord]
+    candidates: Iterable[Candidate], query_words: list[QueryWord], prefers_tumour_types: bool
 ) -> list[Candidate]:
     """Return the candidates that are worth listing, best first, with one for each condition."""
     scores = {candidate: _score_candidate(candidate, query_words) for candidate in candidates}
+    for candidate in scores:
+        if prefers_tumour_types and candidate.tumour_type is not None:
+            scores[candidate] *= PREFERRED_TUMOUR_FACTOR
     min_score = max(scores.values(), default=0) * MIN_FRACTION_OF_BEST_SCORE
     ranked: list[Candidate] = []
     for candidate in sorted(scores, key=lambda candidate: (-scores[candidate], candidate.id)):
@@ -51,13 +56,11 @@ def _score_candidate(candidate: Candidate, query_words: list[QueryWord]) -> floa
     is_partial = False
     has_close_match = False
     for query_word in query_words:
-        alternatives = query_word.alternatives
-        matching_words = [word for word in term_words if word in alternatives]
-        if not matching_words:
-            is_partial = True
+        matches = query_word.find_matches(term_words)
+        if not matches:
+            is_partial |= not query_word.is_minor
             continue
-        best_word = max(matching_words, key=lambda word: alternatives[word].similarity)
-        best = alternatives[best_word]
+        best_word, best = max(matches.items(), key=lambda match: match[1].similarity)
         matched_query_weight += query_word.weight * best.similarity
         matched_term_weights[best_word] = best.weight * math.sqrt(best.similarity)
         has_close_match |= best.similarity >= CLOSE_SIMILARITY

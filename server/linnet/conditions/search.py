@@ -24,6 +24,7 @@ _CANDIDATES_QUERY = text("""
         UNION ALL (
             SELECT * FROM condition_terms
             WHERE search_vector @@ CAST(:all_words AS tsquery)
+              AND strpos(' ' || words, ' ' || :prefix) > 0
             ORDER BY priority / sqrt(weight) DESC, id
             LIMIT 80
         )
@@ -43,11 +44,9 @@ def find_conditions(
     session: Session, query: str, prefers_tumour_types: bool = False
 ) -> list[ConditionMatch]:
     """Return the best matches for a code or a name. Raise if the catalogue is not loaded."""
-    matches = _find_by_code(session, query) or _find_by_name(session, query)
+    matches = _find_by_code(session, query) or _find_by_name(session, query, prefers_tumour_types)
     if not matches and session.scalar(select(CatalogueVersion)) is None:
-        raise ServiceUnavailableError("Conditions are not loaded: run `linnet load-conditions`")
-    if prefers_tumour_types:
-        matches.sort(key=lambda match: match.tumour_type is None)
+        raise ServiceUnavailableError("Conditions are not loaded: run `linnet prepare-database`")
     return matches[:MAX_RESULT_COUNT]
 
 
@@ -66,20 +65,23 @@ def _find_by_code(session: Session, query: str) -> list[ConditionMatch]:
     return [_build_match(row, tumour_type=None) for row in rows]
 
 
-def _find_by_name(session: Session, query: str) -> list[ConditionMatch]:
+def _find_by_name(session: Session, query: str, prefers_tumour_types: bool) -> list[ConditionMatch]:
     words = split_words(query)[:MAX_QUERY_WORD_COUNT]
     query_words = expand_words(session, words)
-    all_clauses = _build_clauses(query_words, min_similarity=0)
-    close_clauses = _build_clauses(query_words, CLOSE_SIMILARITY) if len(all_clauses) > 1 else []
+    key_words = [word for word in query_words if not word.is_minor] or query_words
+    indexed_words = [word for word in key_words if word.prefix is None] or key_words
+    all_clauses = _build_clauses(indexed_words, min_similarity=0)
+    close_clauses = _build_clauses(key_words, CLOSE_SIMILARITY) if len(key_words) > 1 else []
     rows = session.execute(
         _CANDIDATES_QUERY,
         {
             "joined_words": "".join(words),
             "all_words": " & ".join(all_clauses) or None,
+            "prefix": next((word.prefix for word in key_words if word.prefix), ""),
             "any_word": " | ".join(close_clauses) or None,
         },
     )
-    candidates = rank_candidates(map(Candidate._make, rows), query_words)
+    candidates = rank_candidates(map(Candidate._make, rows), query_words, prefers_tumour_types)
     return [_build_match(candidate, candidate.tumour_type) for candidate in candidates]
 
 

@@ -24,10 +24,10 @@ class EverydayEntry(NamedTuple):
     is_common: bool
 
 
-class Abbreviation(NamedTuple):
+class Substitution(NamedTuple):
     """Both fields are normalised words, separated by spaces."""
 
-    short_form: str
+    substitute: str
     phrase: str
 
 
@@ -57,14 +57,19 @@ def read_everyday_entries() -> list[EverydayEntry]:
     ]
 
 
-def read_abbreviations() -> list[Abbreviation]:
+def read_substitutions() -> list[Substitution]:
     return [
-        Abbreviation(
-            short_form=" ".join(split_words(row["abbreviation"])),
+        Substitution(
+            substitute=" ".join(split_words(row["substitute"])),
             phrase=" ".join(split_words(row["phrase"])),
         )
-        for row in csv.DictReader(_read_data_lines("abbreviations.tsv"), delimiter="\t")
+        for file_name in ("abbreviations.tsv", "lay_phrases.tsv")
+        for row in csv.DictReader(_read_data_lines(file_name), delimiter="\t")
     ]
+
+
+def read_minor_words() -> set[str]:
+    return set(split_words(" ".join(_read_data_lines("minor_words.txt"))))
 
 
 def read_canonical_words() -> dict[str, str]:

@@ -6,7 +6,7 @@ from collections.abc import Iterable, Iterator
 from typing import NamedTuple
 
 from linnet.conditions.normalisation import split_words
-from linnet.conditions.sources import Abbreviation, EverydayEntry, OfficialEntry
+from linnet.conditions.sources import EverydayEntry, OfficialEntry, Substitution
 from linnet.tumours import TumourType
 
 COMMON_PRIORITY = 1.0
@@ -55,26 +55,26 @@ def list_terms(
     return terms
 
 
-def abbreviate_terms(terms: list[Term], abbreviations: list[Abbreviation]) -> list[Term]:
-    """Return a shortened copy of each term for each abbreviation whose phrase it contains."""
-    abbreviations_by_first_word = defaultdict(list)
-    for abbreviation in abbreviations:
-        abbreviations_by_first_word[abbreviation.phrase.split()[0]].append(abbreviation)
+def list_substituted_terms(terms: list[Term], substitutions: list[Substitution]) -> list[Term]:
+    """Return a reworded copy of each term for each substitution whose phrase it contains."""
+    substitutions_by_first_word = defaultdict(list)
+    for substitution in substitutions:
+        substitutions_by_first_word[substitution.phrase.split()[0]].append(substitution)
 
-    abbreviated_terms = []
+    substituted_terms = []
     for term in terms:
-        for word in sorted(abbreviations_by_first_word.keys() & term.words):
-            for abbreviation in abbreviations_by_first_word[word]:
-                words = _abbreviate_words(term.words, abbreviation)
+        for word in sorted(substitutions_by_first_word.keys() & term.words):
+            for substitution in substitutions_by_first_word[word]:
+                words = _substitute_words(term.words, substitution)
                 if words != term.words:
-                    required = _abbreviate_words(term.required_words, abbreviation)
-                    abbreviated_terms.append(term._replace(words=words, required_words=required))
-    return abbreviated_terms
+                    required = _substitute_words(term.required_words, substitution)
+                    substituted_terms.append(term._replace(words=words, required_words=required))
+    return substituted_terms
 
 
-def _abbreviate_words(words: list[str], abbreviation: Abbreviation) -> list[str]:
+def _substitute_words(words: list[str], substitution: Substitution) -> list[str]:
     padded_text = f" {' '.join(words)} "
-    return padded_text.replace(f" {abbreviation.phrase} ", f" {abbreviation.short_form} ").split()
+    return padded_text.replace(f" {substitution.phrase} ", f" {substitution.substitute} ").split()
 
 
 def _build_terms(

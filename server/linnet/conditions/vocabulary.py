@@ -5,10 +5,14 @@ from dataclasses import dataclass
 from sqlalchemy import text
 from sqlalchemy.orm import Session
 
+from linnet.conditions.indexing import MINOR_WORD_WEIGHT
+from linnet.conditions.normalisation import fold_unfinished_spelling
+
 # About the weight of a word that occurs in 1 term in 400.
 UNKNOWN_WORD_WEIGHT = 6.0
 # The similarity of a word with one typo, or with its first five letters typed.
 CLOSE_SIMILARITY = 0.72
+MIN_COMPLETABLE_LENGTH = 3
 
 
 @dataclass(frozen=True)
@@ -23,13 +27,29 @@ class QueryWord:
     # By catalogue word. Empty if the typed word resembles none.
     alternatives: dict[str, Alternative]
     weight: float
+    # Set for a short last word that follows others: it has more completions than can be listed.
+    prefix: str | None
+
+    @property
+    def is_minor(self) -> bool:
+        return self.weight <= MINOR_WORD_WEIGHT
+
+    def find_matches(self, words: list[str]) -> dict[str, Alternative]:
+        """Return those of words that this word may stand for."""
+        matches = {word: self.alternatives[word] for word in words if word in self.alternatives}
+        if matches or self.prefix is None:
+            return matches
+        return {word: _UNLISTED_COMPLETION for word in words if word.startswith(self.prefix)}
+
+
+_UNLISTED_COMPLETION = Alternative(similarity=0.55, weight=UNKNOWN_WORD_WEIGHT)
 
 
 _ALTERNATIVES_QUERY = text("""
     SELECT typed, inflection.word, inflection.weight,
            max(spelling.similarity * CASE inflection.word WHEN spelling.word THEN 1 ELSE 0.9 END)
                AS similarity
-    FROM unnest(CAST(:words AS text[])) AS typed
+    FROM unnest(CAST(:words AS text[]), CAST(:folded_words AS text[])) AS input (typed, folded)
     CROSS JOIN LATERAL (
         -- The word itself.
         SELECT word, stem, 1.0::float AS similarity FROM condition_words WHERE word = typed
@@ -44,7 +64,14 @@ _ALTERNATIVES_QUERY = text("""
             LIMIT 30
         )
         UNION ALL (
-            -- Corrections, unless it is a catalogue word or the start of an everyday one.
+            -- Completions of a word that stops inside a UK spelling.
+            SELECT word, stem, 0.48 + 0.05 * least(length(typed), 6)
+            FROM condition_words
+            WHERE word >= folded AND word < folded || '~' AND folded <> typed AND is_everyday
+        )
+        UNION ALL (
+            -- Corrections, unless it starts an everyday word. Any other catalogue word is
+            -- corrected only beside further words, which decide between the two readings.
             SELECT word, stem, 0.88 * spelling_ratio
             FROM condition_words, LATERAL (
                 SELECT 1 - levenshtein(typed, word, 1, 1, 2)::float / length(typed || word)
@@ -52,7 +79,8 @@ _ALTERNATIVES_QUERY = text("""
             WHERE length(typed) >= 4
               AND NOT EXISTS (
                   SELECT FROM condition_words
-                  WHERE word >= typed AND word < typed || '~' AND (word = typed OR is_everyday)
+                  WHERE word >= typed AND word < typed || '~'
+                    AND (is_everyday OR word = typed AND :is_single_word)
               )
               AND (
                   word % typed
@@ -79,15 +107,26 @@ _ALTERNATIVES_QUERY = text("""
 def expand_words(session: Session, words: list[str]) -> list[QueryWord]:
     """Return one QueryWord for each distinct word of words, which are normalised."""
     alternatives_by_word: dict[str, dict[str, Alternative]] = {word: {} for word in words}
-    # A short word is taken as complete once another follows it.
-    completable_words = [word for word in words if len(word) >= 3 or word == words[-1]]
-    parameters = {"words": list(alternatives_by_word), "completable_words": completable_words}
+    parameters = {
+        "words": list(alternatives_by_word),
+        "folded_words": list(map(fold_unfinished_spelling, alternatives_by_word)),
+        # A short word is taken as complete once another follows it.
+        "completable_words": [
+            word for word in words if len(word) >= MIN_COMPLETABLE_LENGTH or word == words[-1]
+        ],
+        "is_single_word": len(words) == 1,
+    }
     for typed, word, weight, similarity in session.execute(_ALTERNATIVES_QUERY, parameters):
         alternatives_by_word[typed][word] = Alternative(similarity, weight)
-    return [_build_query_word(alternatives) for alternatives in alternatives_by_word.values()]
+
+    has_prefix = len(alternatives_by_word) > 1 and len(words[-1]) < MIN_COMPLETABLE_LENGTH
+    return [
+        _build_query_word(alternatives, word if has_prefix and word == words[-1] else None)
+        for word, alternatives in alternatives_by_word.items()
+    ]
 
 
-def _build_query_word(alternatives: dict[str, Alternative]) -> QueryWord:
+def _build_query_word(alternatives: dict[str, Alternative], prefix: str | None) -> QueryWord:
     best_alternative = next(iter(alternatives.values()), None)
     weight = best_alternative.weight if best_alternative else UNKNOWN_WORD_WEIGHT
-    return QueryWord(alternatives, weight)
+    return QueryWord(alternatives, weight, prefix)

@@ -6,7 +6,9 @@ from unittest.mock import Mock
 import pytest
 from sqlalchemy import delete, func, select
 from sqlalchemy.orm import Session
+from typer.testing import CliRunner
 
+from linnet import cli, preparation
 from linnet.conditions import sources
 from linnet.conditions.loading import load_conditions
 from linnet.conditions.models import CatalogueVersion, ConditionCode
@@ -59,8 +61,19 @@ def test_search_reports_a_catalogue_that_was_never_loaded():
     with Session(get_engine()) as uncommitted_session:
         uncommitted_session.execute(delete(CatalogueVersion))
 
-        with pytest.raises(ServiceUnavailableError, match="load-conditions"):
+        with pytest.raises(ServiceUnavailableError, match="prepare-database"):
             find_conditions(uncommitted_session, "qwerty")
+
+
+def test_prepare_database_loads_a_missing_catalogue(monkeypatch, search_conditions):
+    monkeypatch.setattr(preparation, "load_towns", Mock())
+    with open_session() as session:
+        session.execute(delete(CatalogueVersion))
+        session.execute(delete(ConditionCode))
+
+    CliRunner().invoke(cli.app, ["prepare-database"], catch_exceptions=False)
+
+    assert search_conditions("asthma")[0]["code"] == "J45.909"
 
 
 def test_application_does_not_import_the_classification():

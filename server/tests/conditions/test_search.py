@@ -1,5 +1,7 @@
 import pytest
 
+from linnet.tumours import list_tumour_types
+
 
 def test_result_has_an_everyday_label_and_the_official_title(search_conditions):
     items = search_conditions("hypertension")
@@ -23,7 +25,11 @@ def test_result_has_an_everyday_label_and_the_official_title(search_conditions):
         pytest.param("oesophageal varices", "Esophageal varices", id="UK spelling"),
         pytest.param("ME", "ME/chronic fatigue syndrome", id="abbreviation that is a word"),
         pytest.param("c.o.p.d.", "COPD", id="abbreviation with dots"),
-        pytest.param("IBS-C", "Irritable bowel syndrome with constipation", id="abbreviated part"),
+        pytest.param("CKD 5", "Chronic kidney disease, stage 5", id="abbreviated part"),
+        pytest.param("broken shoulder blade", "Fracture of scapula", id="lay phrase"),
+        pytest.param("leuka", "Leukaemia", id="partial UK spelling"),
+        pytest.param("multiple sclerosus", "Multiple sclerosis", id="typo that is another word"),
+        pytest.param("mild gout since last year", "Gout", id="minor words"),
         pytest.param("hayfever", "Hay fever", id="missing space"),
         pytest.param("heart burn", "Heartburn", id="extra space"),
         pytest.param("diabetes type I", "Type 1 diabetes", id="Roman numeral and word order"),
@@ -31,7 +37,7 @@ def test_result_has_an_everyday_label_and_the_official_title(search_conditions):
         pytest.param("ashtma", "Asthma", id="transposed letters"),
         pytest.param("newmonia", "Pneumonia", id="phonetic spelling"),
         pytest.param("epil", "Epilepsy", id="partial word"),
-        pytest.param("ulcerative c", "Ulcerative colitis", id="first letter of the last word"),
+        pytest.param("carpal t", "Carpal tunnel syndrome", id="first letter of the last word"),
         pytest.param("I get terrible migraines", "Migraine", id="sentence"),
         pytest.param("cardiospasm", "Achalasia of cardia", id="inclusion term"),
     ],
@@ -91,14 +97,27 @@ def test_site_code_implies_no_tumour_type(search_conditions):
 
 @pytest.mark.parametrize(
     ("prefers_tumour_types", "expected_label"),
-    [(False, "Non-Hodgkin lymphoma"), (True, "Primary CNS lymphoma")],
+    [(False, "Epilepsy"), (True, "Ependymoma")],
 )
 def test_tumour_types_rank_first_on_request(
     search_conditions, prefers_tumour_types, expected_label
 ):
-    items = search_conditions("lymphoma", prefersTumourTypes=prefers_tumour_types)
+    items = search_conditions("ep", prefersTumourTypes=prefers_tumour_types)
 
     assert items[0]["label"] == expected_label
+
+
+@pytest.mark.parametrize("label", ["Brain cancer", "Benign brain tumour", "Meningitis"])
+def test_tumour_type_does_not_outrank_an_exact_name(search_conditions, label):
+    assert search_conditions(label, prefersTumourTypes=True)[0]["label"] == label
+
+
+def test_every_tumour_type_is_first_for_its_own_name(search_conditions):
+    names = [tumour.name for tumour in list_tumour_types()]
+
+    results = [search_conditions(name, prefersTumourTypes=True) for name in names]
+
+    assert [items[0]["tumourType"] for items in results] == names
 
 
 def test_results_are_limited_to_12(search_conditions):
