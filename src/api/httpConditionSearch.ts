@@ -1,3 +1,7 @@
 import type { ConditionSearch } from '@/services/conditionSearch';
 
-export const httpConditionSearch: ConditionSearch = {};
+import { searchConditions } from './generated/sdk.gen';
+
+export const httpConditionSearch: ConditionSearch = {
+  searchConditions: async (body, signal) => (await searchConditions({ body, signal })).data.items,
+};

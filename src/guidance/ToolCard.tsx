@@ -1,9 +1,9 @@
 import { type Href, router } from 'expo-router';
-import { Children, type PropsWithChildren } from 'react';
-import { StyleSheet } from 'react-native';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Card } from '@/components/Card';
+import { ListCard } from '@/components/Card';
 import { Icon, type IconName } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { Column, WrapRow } from '@/components/Layout';
@@ -16,35 +16,46 @@ interface ToolCardProps extends PropsWithChildren {
   icon: IconName;
   tone: Tone;
   title: string;
+  subtitle: string;
   description: string;
+  badges?: ReactNode;
 }
 
-/** A link to one guidance tool. children are its status badges. */
-export function ToolCard({ href, icon, tone, title, description, children }: ToolCardProps) {
+/** A link to one guidance tool. children are further rows of its card. */
+export function ToolCard({
+  href,
+  icon,
+  tone,
+  title,
+  subtitle,
+  description,
+  badges,
+  children,
+}: ToolCardProps) {
   const isStacked = useIsNarrowLayout();
-  const hasBadges = Children.toArray(children).length > 0;
   return (
-    <Touchable onPress={() => router.push(href)}>
-      <Card style={!isStacked && styles.row}>
-        <IconTile icon={icon} tone={tone} size={sizes.row} />
-        <Column gap="xs" style={!isStacked && styles.text}>
-          <WrapRow style={styles.heading}>
+    <ListCard>
+      <Touchable onPress={() => router.push(href)} style={styles.link}>
+        <Column style={!isStacked && styles.heading}>
+          <IconTile icon={icon} tone={tone} size={sizes.button} />
+          <View style={!isStacked && styles.titles}>
             <AppText variant="section">{title}</AppText>
-            {!isStacked && <Icon name="chevron-right" color="muted" />}
-          </WrapRow>
-          <AppText variant="secondary" color="muted">
-            {description}
-          </AppText>
-          {hasBadges && <WrapRow style={styles.badges}>{children}</WrapRow>}
+            <AppText variant="secondary" color="muted">
+              {subtitle}
+            </AppText>
+          </View>
+          {!isStacked && <Icon name="chevron-right" color="muted" />}
         </Column>
-      </Card>
-    </Touchable>
+        <AppText variant="secondary">{description}</AppText>
+        {!!badges && <WrapRow>{badges}</WrapRow>}
+      </Touchable>
+      {children}
+    </ListCard>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.lg, paddingVertical: spacing.xl },
-  text: { flex: 1 },
-  heading: { justifyContent: 'space-between' },
-  badges: { marginTop: spacing.xs },
+  link: { padding: spacing.lg, gap: spacing.md },
+  heading: { flexDirection: 'row', alignItems: 'center' },
+  titles: { flex: 1 },
 });

@@ -1,17 +1,9 @@
 import { eq } from 'drizzle-orm';
 
-import { conditions } from '@/db/schema/conditions';
 import { savedTrials } from '@/db/schema/savedTrials';
 import type { Store } from '@/db/store';
 
-interface GuidanceCounts {
-  savedTrialCount: number;
-  conditionCount: number;
-}
-
-export async function getGuidanceCounts({ db, ownerId }: Store): Promise<GuidanceCounts> {
-  return {
-    savedTrialCount: await db.$count(savedTrials, eq(savedTrials.ownerId, ownerId)),
-    conditionCount: await db.$count(conditions, eq(conditions.ownerId, ownerId)),
-  };
+/** Saved trials belong to the signed-in account, whichever patient is selected. */
+export async function countSavedTrials({ db, accountId }: Store): Promise<number> {
+  return db.$count(savedTrials, eq(savedTrials.ownerId, accountId));
 }

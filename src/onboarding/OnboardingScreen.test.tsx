@@ -60,3 +60,45 @@ it('creates only the trackers that were chosen', async () => {
 
   expect(await device.store.db.select().from(trackers)).toMatchObject([{ name: 'Mood' }]);
 });
+
+describe('the diagnosis', () => {
+  beforeEach(async () => {
+    await answerName();
+    await continueToStep('Your diagnosis');
+    await fillField('Diagnosis', 'mening');
+  });
+
+  async function saveProfile() {
+    await continueToStep('What would you like to track?');
+    await finishOnboarding();
+    return getProfile(device.store);
+  }
+
+  it('suggests tumour types first', async () => {
+    const [firstLabel] = await screen.findAllByText(/^Mening(ioma|itis)$/);
+
+    expect(firstLabel).toHaveTextContent('Meningioma');
+  });
+
+  it('takes its code and tumour type from the chosen match', async () => {
+    await pressControl(/^Meningioma/);
+
+    expect(await saveProfile()).toMatchObject({
+      diagnosisText: 'Meningioma',
+      diagnosisCode: 'D32.9',
+      tumourType: 'Meningioma',
+    });
+  });
+
+  it('loses its code and tumour type when typed over', async () => {
+    await pressControl(/^Meningioma/);
+
+    await fillField('Diagnosis', 'Waiting for the biopsy');
+
+    expect(await saveProfile()).toMatchObject({
+      diagnosisText: 'Waiting for the biopsy',
+      diagnosisCode: null,
+      tumourType: null,
+    });
+  });
+});

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { Role } from '@/api/generated/types.gen';
 import { zRole } from '@/api/generated/zod.gen';
 import { OptionCard } from '@/components/OptionCard';
+import { DiagnosisField } from '@/conditions/components/DiagnosisField';
 import { DateField } from '@/forms/DateField';
 import { FormCard } from '@/forms/FormCard';
 import { SelectField } from '@/forms/SelectField';
@@ -88,20 +89,17 @@ function CountryFields({ form }: StepProps) {
 function DiagnosisFields({ form }: StepProps) {
   const { t } = useTranslation('onboarding');
   return (
-    <FormCard>
-      <TextField
-        control={form.control}
-        name="diagnosisText"
-        label={t('diagnosis.label')}
-        isOptional
-      />
-      <DateField
-        control={form.control}
-        name="diagnosisDate"
-        label={t('diagnosis.dateLabel')}
-        isOptional
-      />
-    </FormCard>
+    <>
+      <DiagnosisField control={form.control} />
+      <FormCard>
+        <DateField
+          control={form.control}
+          name="diagnosisDate"
+          label={t('diagnosis.dateLabel')}
+          isOptional
+        />
+      </FormCard>
+    </>
   );
 }
 

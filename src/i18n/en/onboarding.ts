@@ -18,8 +18,7 @@ export const onboarding = {
   },
   diagnosis: {
     title: 'Your diagnosis',
-    subtitle: 'Use your own words. Leave it empty if you are not sure yet.',
-    label: 'Diagnosis',
+    subtitle: 'Search for it, or use your own words. Leave it empty if you are not sure yet.',
     dateLabel: 'Date of diagnosis',
   },
   trackers: {

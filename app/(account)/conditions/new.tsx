@@ -1,0 +1,1 @@
+export { ConditionEditorScreen as default } from '@/conditions/screens/ConditionEditorScreen';
