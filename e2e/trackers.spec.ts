@@ -91,6 +91,23 @@ test('the seizure timer keeps counting across a restart', async ({ page }) => {
   await expect(findText(page, /^[34] min/)).toBeVisible();
 });
 
+test('a PDF attached while logging stays with the entry', async ({ page }) => {
+  await createPatient(page, ['Mood']);
+  await pressButton(page, 'Log Mood');
+  await fillField(page, 'From 0 to 10', '7');
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, 'Add a PDF');
+  const pdf = { name: 'letter.pdf', mimeType: 'application/pdf', buffer: await page.pdf() };
+  await (await fileChooser).setFiles(pdf);
+  await expect(findText(page, '1 of 10')).toBeVisible();
+
+  await pressButton(page, 'Save');
+
+  await openHistory(page, 'Mood');
+  await pressButton(page, /^7 out of 10.*1 file/);
+  await expect(findText(page, /^letter/)).toBeVisible();
+});
+
 test('the patient sees which carer added an entry', async ({ page, browser }) => {
   const note = randomUUID();
   const carerPhone = await browser.newPage();

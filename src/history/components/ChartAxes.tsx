@@ -1,5 +1,5 @@
 import { daysInWeek, daysInYear } from 'date-fns/constants';
-import { StyleSheet, View } from 'react-native';
+import { type LayoutRectangle, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { useIsNarrowLayout } from '@/components/useIsNarrowLayout';
@@ -28,8 +28,14 @@ export function ValueLabels({ labels, side }: { labels: string[]; side: 'left' |
   );
 }
 
+interface DateLabelsProps {
+  range: DateRange;
+  /** The labels line up with the plot, except in a narrow layout, where they need the full width. */
+  plotLayout: LayoutRectangle;
+}
+
 /** A week has a label for each day. A longer range has one for its start, middle and end. */
-export function DateLabels({ range }: { range: DateRange }) {
+export function DateLabels({ range, plotLayout: { x, width } }: DateLabelsProps) {
   const isNarrow = useIsNarrowLayout();
   const dayCount = countDays(range);
   const labelsEachDay = dayCount <= daysInWeek && !isNarrow;
@@ -42,7 +48,7 @@ export function DateLabels({ range }: { range: DateRange }) {
         formatDate(date, showsYear ? 'medium' : 'dayMonth'),
       );
   return (
-    <View aria-hidden style={styles.dateLabels}>
+    <View aria-hidden style={[styles.dateLabels, !isNarrow && { marginLeft: x, width }]}>
       {labels.map((label, index) => (
         <AppText
           key={index}

@@ -8,6 +8,7 @@ import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { ErrorNotice } from '@/components/ErrorNotice';
 import { Column, WrapRow } from '@/components/Layout';
+import { useIsNarrowLayout } from '@/components/useIsNarrowLayout';
 import { formatDateRange } from '@/i18n/format';
 import { useLocalQuery, useStore } from '@/session/localData';
 import { usePatient } from '@/session/PatientContext';
@@ -67,6 +68,7 @@ export function ChartCard({ tracker, history, periods }: ChartCardProps) {
 
 function Summary({ tracker, history: { days, latestEntry } }: Omit<ChartCardProps, 'periods'>) {
   const { t } = useTranslation('history');
+  const isStacked = useIsNarrowLayout();
   if (!latestEntry) {
     return (
       <Column gap="xs">
@@ -86,7 +88,7 @@ function Summary({ tracker, history: { days, latestEntry } }: Omit<ChartCardProp
         </AppText>
         <ValueText amount={primary.amount} unit={primary.unit} />
       </View>
-      <View style={styles.secondary}>
+      <View style={isStacked ? styles.stackedSecondary : styles.secondary}>
         <AppText variant="secondary" color="muted">
           {secondary.label}
         </AppText>
@@ -97,7 +99,8 @@ function Summary({ tracker, history: { days, latestEntry } }: Omit<ChartCardProp
 }
 
 const styles = StyleSheet.create({
-  summary: { alignItems: 'flex-start', justifyContent: 'space-between' },
+  summary: { alignItems: 'center', justifyContent: 'space-between' },
   primary: { flexShrink: 1 },
   secondary: { flexShrink: 1, alignItems: 'flex-end' },
+  stackedSecondary: { flexBasis: '100%' },
 });

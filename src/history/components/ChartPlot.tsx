@@ -48,7 +48,7 @@ export function ChartPlot({ plot, series, tone, periods, overlay }: ChartLayers 
           <Line key={y} x1={0} x2={plot.width} y1={y} y2={y} stroke={colors.track} />
         ))}
         {overlay && (
-          <G opacity={overlayMark === 'bar' ? 0.28 : 0.55}>
+          <G opacity={overlayMark === 'bar' ? 0.22 : 0.55}>
             <SeriesMarks
               plot={plot}
               series={{ ...overlay, mark: overlayMark }}

@@ -62,9 +62,7 @@ export function HistoryChart({
       </View>
       {plot && (
         <>
-          <View style={{ marginLeft: layout.x, width: layout.width }}>
-            <DateLabels range={range} />
-          </View>
+          <DateLabels range={range} plotLayout={layout} />
           {treatments.map((treatment) => (
             <TreatmentBar
               key={treatment.id}

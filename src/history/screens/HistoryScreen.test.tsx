@@ -86,7 +86,7 @@ it('overlays sleep in hours', async () => {
 
   await pressControl('Sleep', 'checkbox');
 
-  expect(await screen.findByText(/Average: 7.5 a night/)).toBeVisible();
+  expect(await screen.findByText(/Average: 7.5 hours a night/)).toBeVisible();
 });
 
 it('offers Connections if the overlay has no data', async () => {

@@ -30,7 +30,7 @@ export const history = {
     metrics: { steps: 'Steps', sleepMinutes: 'Sleep', restingHr: 'Heart rate' },
     captions: {
       steps: 'Steps use the scale on the right. Average: {{average}} a day.',
-      sleepMinutes: 'Hours of sleep use the scale on the right. Average: {{average}} a night.',
+      sleepMinutes: 'Sleep uses the scale on the right. Average: {{average}} hours a night.',
       restingHr:
         'Resting heart rate uses the scale on the right. Average: {{average}} beats a minute.',
     },

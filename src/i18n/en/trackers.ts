@@ -110,13 +110,11 @@ export const trackers = {
     notRecorded: 'Not recorded',
   },
   validation: {
-    scale: 'Please enter a whole number in the range 0–10.',
+    scale: 'Please enter a whole number, 0–10.',
     future: 'This time is in the future. Please choose an earlier one.',
     duration: 'The length must be between 1 second and 2 hours (7,200 seconds).',
   },
   readOnly: {
-    title: 'You cannot change this',
-    tracker: 'Only the person whose diary this is can change their trackers.',
     newEntry: 'You can look at this tracker, but you have not been asked to add to it.',
     entry: 'You can change only your own entries, while you are allowed to add them.',
   },
@@ -181,6 +179,6 @@ export const trackers = {
     noPlan: 'No seizure plan is saved in Linnet. Follow what your care team has told you.',
     planForCarer: 'Their seizure plan is not on your phone. Follow it if you have a copy.',
     overLimitTitle: 'The timer has run for over 2 hours',
-    overLimitMessage: 'We will save when the seizure started. You can then add how long it lasted.',
+    overLimitMessage: 'Stopping it saves the start time. You can then add how long it lasted.',
   },
 } as const;

@@ -12,11 +12,12 @@ import { MIN_CHOICE_COUNT, type TrackerControl } from './trackerForm';
 export function ChoiceListFields({ control }: { control: TrackerControl }) {
   const { t } = useTranslation('trackers');
   const { fields, append, remove } = useFieldArray({ control, name: 'choices' });
-  const listError = useFormState({ control }).errors.choices?.root?.message;
+  const errors = useFormState({ control }).errors.choices;
+  const listError = errors?.root?.message;
   return (
     <>
       {fields.map(({ id }, index) => (
-        <View key={id} style={styles.row}>
+        <View key={id} style={[styles.row, errors?.[index] && styles.invalidRow]}>
           <View style={styles.input}>
             <TextField
               control={control}
@@ -47,5 +48,6 @@ export function ChoiceListFields({ control }: { control: TrackerControl }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-end' },
+  invalidRow: { alignItems: 'center' },
   input: { flex: 1 },
 });

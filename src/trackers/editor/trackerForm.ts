@@ -44,9 +44,10 @@ function checkChoices({ type, choices }: TrackerValues, context: z.RefinementCtx
   if (type !== 'choice') return;
   const labels = choices.map(({ label }) => label?.toLowerCase());
   const hasTooFew = labels.filter(Boolean).length < MIN_CHOICE_COUNT;
+  const firstBlankIndex = labels.findIndex((label) => !label);
   for (const [index, label] of labels.entries()) {
     const path = ['choices', index, 'label'];
-    if (!label && hasTooFew) {
+    if (hasTooFew && index === firstBlankIndex) {
       context.addIssue({ code: 'custom', path, message: t('trackers:editor.tooFewChoices') });
     }
     if (label && labels.indexOf(label) < index) {

@@ -4,9 +4,9 @@ import { FormCard } from '@/forms/FormCard';
 import { TextField } from '@/forms/TextField';
 import { RecordAttachments } from '@/questions/components/RecordAttachments';
 import { RecordEditor } from '@/records/editor/RecordEditor';
+import { ReadOnlyScreen } from '@/records/ReadOnlyScreen';
 
 import { useTrackerAccess } from '../access';
-import { ReadOnlyScreen } from '../components/ReadOnlyScreen';
 import { SeizureDetailFields, SeizureDurationField } from '../seizures/SeizureFields';
 import { StartTimerCard } from '../seizures/StartTimerCard';
 import type { Entry, Tracker } from '../types';

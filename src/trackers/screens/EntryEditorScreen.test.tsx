@@ -109,13 +109,20 @@ describe('a carer who can add', () => {
     expect(await screen.findByRole('button', { name: 'Edit' })).toBeVisible();
   });
 
-  it('cannot edit the patient’s entry', async () => {
+  it('can attach files to their entry, but not questions', async () => {
+    await renderApp(device, `/entries/new?trackerId=${trackerId}`);
+
+    expect(await screen.findByRole('button', { name: 'Add a photo' })).toBeVisible();
+    expect(screen.queryByRole('button', { name: 'Add a question' })).toBeNull();
+  });
+
+  it('cannot change the patient’s entry', async () => {
     const patientStore = { ...device.store, accountId: device.store.ownerId };
 
     await renderApp(device, `/entries/${await saveEntry(patientStore, trackerId)}`);
 
     await screen.findByText('Added by Sam');
-    expect(screen.queryByRole('button', { name: 'Edit' })).toBeNull();
+    expect(screen.queryByRole('button', { name: /^(Edit|Add a photo)$/ })).toBeNull();
   });
 });
 
@@ -124,5 +131,5 @@ it('is closed to a read-only carer', async () => {
 
   await renderApp(device, `/entries/new?trackerId=${await saveTracker(device.store)}`);
 
-  expect(await screen.findByText('You cannot change this')).toBeVisible();
+  expect(await screen.findByText('You can look, but not change this')).toBeVisible();
 });

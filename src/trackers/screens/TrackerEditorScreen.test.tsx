@@ -96,5 +96,5 @@ it('is closed to a carer who can add entries', async () => {
 
   await renderApp(device, `/trackers/${await saveTracker(device.store)}/edit`);
 
-  expect(await screen.findByText('You cannot change this')).toBeVisible();
+  expect(await screen.findByText('You can look, but not change this')).toBeVisible();
 });
