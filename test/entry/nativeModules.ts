@@ -32,13 +32,15 @@ jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('@react-native-documents/viewer', () => ({}));
 jest.mock('expo-audio', () => ({}));
 jest.mock('expo-intent-launcher', () => ({}));
-
-// jest-expo's native module resolves every call to undefined.
 jest.mock('expo-notifications', () => ({
-  ...jest.requireActual('expo-notifications'),
+  AndroidImportance: {},
+  addNotificationResponseReceivedListener: () => ({ remove: jest.fn() }),
   getAllScheduledNotificationsAsync: async () => [],
   getLastNotificationResponse: () => null,
   getPermissionsAsync: async () => ({ granted: true, canAskAgain: true }),
+  setNotificationCategoryAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
 }));
 
 Object.assign(globalThis, { WebSocket: jest.fn(() => ({ close: jest.fn() })) });
