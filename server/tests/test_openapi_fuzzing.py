@@ -6,8 +6,14 @@ from hypothesis import HealthCheck, settings
 from schemathesis.checks import not_a_server_error
 
 from dev.app import create_dev_app
+from linnet.conditions.loading import load_conditions
 
 schema = schemathesis.openapi.from_asgi("/openapi.json", create_dev_app())
+
+
+@pytest.fixture(scope="module", autouse=True)
+def condition_catalogue():
+    load_conditions()
 
 
 @pytest.fixture
