@@ -1,15 +1,11 @@
 import { and, desc, eq, gte, type SQL, sql } from 'drizzle-orm';
-import { alias, type SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import { type CalendarDate, toLocalDateTime } from '@/dates/calendar';
 import { appointments } from '@/db/schema/appointments';
-import { entries } from '@/db/schema/entries';
-import { medications } from '@/db/schema/medications';
 import { questions } from '@/db/schema/questions';
-import { trackers } from '@/db/schema/trackers';
-import { treatments } from '@/db/schema/treatments';
 import type { Store } from '@/db/store';
 import type { StoredRecord } from '@/db/tables';
+import { selectParentTitle } from '@/records/parentTitle';
 
 import { selectLinkCounts } from './linkCounts';
 
@@ -31,8 +27,6 @@ export type QuestionGroup = 'planned' | 'unplanned' | 'answered';
 
 const MAX_APPOINTMENT_CHOICES = 150;
 
-const parentAppointments = alias(appointments, 'parentAppointments');
-const parentQuestions = alias(questions, 'parentQuestions');
 
 export async function getLinkedQuestion(store: Store, id: string): Promise<LinkedQuestion | null> {
   const [item] = await selectQuestions(store, eq(questions.id, id));
@@ -122,24 +116,15 @@ export function matchUpcomingAppointments(
 
 function selectQuestions({ db, ownerId }: Store, condition: SQL | undefined) {
   const { id, title, startsAt, status } = appointments;
-  const matchId = (table: Record<'ownerId' | 'id', SQLiteColumn>, reference: SQLiteColumn) =>
-    and(eq(table.ownerId, ownerId), eq(table.id, reference));
   return db
     .select({
       id: questions.id,
       question: questions,
       appointment: { id, title, startsAt, status },
-      parentTitle: sql<string | null>`coalesce(${treatments.title}, ${parentAppointments.title},
-        ${medications.name}, ${parentQuestions.text}, ${trackers.name})`,
+      parentTitle: selectParentTitle(questions),
       fileCount: selectLinkCounts(questions).fileCount,
     })
     .from(questions)
-    .leftJoin(appointments, matchId(appointments, questions.appointmentId))
-    .leftJoin(treatments, matchId(treatments, questions.parentId))
-    .leftJoin(parentAppointments, matchId(parentAppointments, questions.parentId))
-    .leftJoin(medications, matchId(medications, questions.parentId))
-    .leftJoin(parentQuestions, matchId(parentQuestions, questions.parentId))
-    .leftJoin(entries, matchId(entries, questions.parentId))
-    .leftJoin(trackers, matchId(trackers, entries.trackerId))
+    .leftJoin(appointments, and(eq(appointments.ownerId, ownerId), eq(appointments.id, questions.appointmentId)))
     .where(and(eq(questions.ownerId, ownerId), condition));
 }

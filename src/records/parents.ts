@@ -1,16 +1,9 @@
 import type { Href } from 'expo-router';
 
 import type { ParentType } from '@/api/generated/types.gen';
-
-const PARENT_ROUTES = {
-  treatment: 'treatments',
-  appointment: 'appointments',
-  medication: 'medications',
-  question: 'questions',
-  entry: 'entries',
-} as const;
+import { TABLE_BY_PARENT_TYPE } from '@/db/schema/attachments';
 
 /** The screen of the record that an attachment or a question belongs to. */
 export function getParentHref(parentType: ParentType, parentId: string): Href {
-  return `/${PARENT_ROUTES[parentType]}/${parentId}`;
+  return `/${TABLE_BY_PARENT_TYPE[parentType]}/${parentId}`;
 }

@@ -1,8 +1,14 @@
+import { addDays } from 'date-fns';
+
 import type {
   AppointmentContent,
   QuestionContent,
   TreatmentContent,
 } from '@/api/generated/types.gen';
+
+export function getInstantInDays(dayOffset: number) {
+  return addDays(Date.now(), dayOffset).getTime();
+}
 
 export function buildTreatment(overrides: Partial<TreatmentContent> = {}): TreatmentContent {
   return {

@@ -51,3 +51,33 @@ it('shows a carer only the granted tabs', async () => {
   expect(await screen.findByRole('tab', { name: 'Questions' })).toBeVisible();
   expect(screen.queryByRole('tab', { name: 'Medications' })).toBeNull();
 });
+
+it('groups past appointments by month', async () => {
+  const device = await createPatientDevice();
+  const startsAt = new Date(2020, 11, 29).getTime();
+  await saveRecord(device.store, 'appointments', createId(), buildAppointment({ startsAt }));
+
+  await renderApp(device, '/diary');
+
+  expect(await screen.findByRole('heading', { name: 'December 2020' })).toBeVisible();
+});
+
+it('opens a search result while offline', async () => {
+  const device = await createPatientDevice();
+  device.services.syncApi.errorCode = 'network';
+  await saveRecord(device.store, 'appointments', createId(), buildAppointment({ notes: 'Café' }));
+  await renderApp(device, '/diary');
+  await fillField('Search notes, questions and files', 'cafe');
+
+  await pressControl(/Café/);
+
+  expect(await screen.findByRole('button', { name: 'Start appointment' })).toBeVisible();
+});
+
+it('says so when a search finds nothing', async () => {
+  await renderApp(await createPatientDevice(), '/diary');
+
+  await fillField('Search notes, questions and files', 'scan');
+
+  expect(await screen.findByText('Nothing found')).toBeVisible();
+});

@@ -1,13 +1,13 @@
-import { type Href, router } from 'expo-router';
+import { router } from 'expo-router';
 import { Text } from 'react-native';
 
 import { DateTile } from '@/appointments/components/DateTile';
+import { FileRow } from '@/attachments/components/FileRow';
 import { AppText } from '@/components/AppText';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { countMatchingPrefixes } from '@/db/search/terms';
 import { formatDate, formatDateTime } from '@/i18n/format';
-import { getParentHref } from '@/records/parents';
 import { createThemedStyles } from '@/theme/useTheme';
 
 import { TAB_APPEARANCE } from '../tabs';
@@ -18,7 +18,6 @@ const APPEARANCE = {
   ...TAB_APPEARANCE,
   conditions: { icon: 'clipboard-pulse-outline', tone: 'green' },
   entries: { icon: 'chart-box-outline', tone: 'accent' },
-  attachments: { icon: 'paperclip', tone: 'muted' },
 } as const;
 
 interface SearchResultRowProps {
@@ -28,7 +27,11 @@ interface SearchResultRowProps {
 
 export function SearchResultRow({ result, prefixes }: SearchResultRowProps) {
   const styles = useStyles();
-  const { table, title, body, occurredAt } = result;
+  const { id, table, title, body, occurredAt, attachment, parentTitle } = result;
+  if (table === 'attachments') {
+    return attachment && <FileRow attachment={attachment} parentTitle={parentTitle} />;
+  }
+
   // An answer is worth showing even if only its question matches.
   const excerpt = extractExcerpt(body, prefixes) ?? (table === 'questions' ? body : null);
   return (
@@ -42,7 +45,7 @@ export function SearchResultRow({ result, prefixes }: SearchResultRowProps) {
       }
       title={title}
       subtitle={formatResultDate(result)}
-      onPress={() => router.push(getResultHref(result))}
+      onPress={() => router.push(table === 'conditions' ? '/conditions' : `/${table}/${id}`)}
     >
       {!!excerpt && (
         <AppText variant="secondary" numberOfLines={4}>
@@ -68,10 +71,6 @@ function formatResultDate({ table, occurredAt }: SearchResult): string | null {
   return hasTime ? formatDateTime(occurredAt) : formatDate(occurredAt);
 }
 
-function getResultHref({ table, id, attachment }: SearchResult): Href {
-  if (attachment) return getParentHref(attachment.parentType, attachment.parentId);
-  return table === 'conditions' ? '/conditions' : `/${table}/${id}`;
-}
 
 const useStyles = createThemedStyles(({ tones }) => ({
   match: { fontWeight: '600', backgroundColor: tones.amber.tint },

@@ -1,6 +1,6 @@
 import { and, between, desc, eq, inArray, type SQL, sql } from 'drizzle-orm';
 
-import type { AttachmentKind, ParentType } from '@/api/generated/types.gen';
+import type { Attachment } from '@/attachments/repository';
 import type { Db } from '@/db/database';
 import { attachments } from '@/db/schema/attachments';
 import { entries } from '@/db/schema/entries';
@@ -9,6 +9,7 @@ import { trackers } from '@/db/schema/trackers';
 import type { SearchableTable } from '@/db/search/documents';
 import { extractQueryPrefixes } from '@/db/search/terms';
 import type { Store } from '@/db/store';
+import { selectParentTitle } from '@/records/parentTitle';
 
 export interface SearchResult {
   id: string;
@@ -16,7 +17,9 @@ export interface SearchResult {
   title: string;
   body: string;
   occurredAt: number;
-  attachment: { kind: AttachmentKind; parentType: ParentType; parentId: string } | null;
+  attachment: Attachment | null;
+  /** The title of the record that attachment belongs to. */
+  parentTitle: string | null;
 }
 
 // With more matches than this, reading documents in result order fills a page sooner than sorting.
@@ -47,7 +50,6 @@ export async function searchRecords(
     .orderBy(...resultOrder)
     .limit(limit);
 
-  const { kind, parentType, parentId } = attachments;
   return db
     .select({
       id: recordId,
@@ -55,7 +57,8 @@ export async function searchRecords(
       title: sql<string>`coalesce(${trackers.name}, ${title})`,
       body,
       occurredAt,
-      attachment: { kind, parentType, parentId },
+      attachment: attachments,
+      parentTitle: selectParentTitle(attachments),
     })
     .from(searchDocuments)
     .leftJoin(attachments, and(eq(attachments.ownerId, ownerId), eq(attachments.id, recordId)))

@@ -1,12 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { getToday } from '@/dates/calendar';
-import { getRecord } from '@/db/records';
+import { getRecord, getTombstone } from '@/db/records';
 import type { Store } from '@/db/store';
 import { SelectField } from '@/forms/SelectField';
 import { t } from '@/i18n';
-import { getDraft } from '@/records/drafts';
-import { NEW_DRAFT_KEY } from '@/records/editor/useInitialDraft';
 import { useLocalQuery } from '@/session/localData';
 
 import { formatAppointment } from '../links';
@@ -43,8 +41,7 @@ async function listOptions(store: Store, initialId?: string | null): Promise<App
 
   const appointment = await getRecord(store, 'appointments', initialId);
   if (appointment) return [toOption(appointment), ...options];
-  const draft = await getDraft(store, 'appointments', NEW_DRAFT_KEY);
-  if (draft?.recordId !== initialId) return options;
+  if (await getTombstone(store, 'appointments', initialId)) return options;
   return [{ value: initialId, label: t('questions:draftAppointment') }, ...options];
 }
 
