@@ -1,6 +1,14 @@
 import { expect, test } from '@playwright/test';
 
-import { createPatient, fillField, findText, openTab, pickDate, pressButton, signIn } from './support/actions';
+import {
+  createPatient,
+  fillField,
+  findText,
+  openTab,
+  pickDate,
+  pressButton,
+  signIn,
+} from './support/actions';
 import { addAppointment, getDateInDays, waitForAudio } from './support/appointments';
 
 const TYPED_QUESTION = 'Can I lower the steroids?';
@@ -66,7 +74,9 @@ test('a new user prepares, records and follows up an appointment', async ({ page
     await expect(page.getByRole('button', { name: /^Play MRI results/ })).toBeVisible();
     await pressButton(page, 'Back');
     await pressButton(page, /Review.*1 question/);
-    await expect(page.getByRole('button', { name: TYPED_QUESTION })).toContainText('From MRI results');
+    await expect(page.getByRole('button', { name: TYPED_QUESTION })).toContainText(
+      'From MRI results',
+    );
   });
 
   await test.step('find the answer on another phone', async () => {
@@ -106,7 +116,9 @@ test('a note and a voice note return as a draft after a restart', async ({ page 
   await page.goto('/diary');
   await pressButton(page, 'Continue');
 
-  await expect(page.getByRole('textbox', { name: 'Notes', exact: true })).toHaveValue('Ask about driving');
+  await expect(page.getByRole('textbox', { name: 'Notes', exact: true })).toHaveValue(
+    'Ask about driving',
+  );
   await expect(page.getByRole('button', { name: /^Play Voice note/ })).toBeVisible();
 });
 
@@ -117,7 +129,8 @@ test('one form adds 100 visits, which the Diary renders as it scrolls', async ({
   await fillField(page, 'What is it for?', 'Physiotherapy');
   await pickDate(page, /^Date/, '2099-02-02');
   await page.getByRole('switch', { name: 'Repeat' }).click();
-  for (const name of ['Tue', 'Wed', 'Thu', 'Fri']) await page.getByRole('checkbox', { name }).click();
+  for (const name of ['Tue', 'Wed', 'Thu', 'Fri'])
+    await page.getByRole('checkbox', { name }).click();
   await pickDate(page, /^Until/, '2099-06-19');
   await expect(findText(page, '100 appointments')).toBeVisible();
 

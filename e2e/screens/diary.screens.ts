@@ -1,6 +1,14 @@
 import { test } from '@playwright/test';
 
-import { createPatient, fillField, openTab, pickDate, pressButton, SEEDED_PATIENT, signIn } from '../support/actions';
+import {
+  createPatient,
+  fillField,
+  openTab,
+  pickDate,
+  pressButton,
+  SEEDED_PATIENT,
+  signIn,
+} from '../support/actions';
 import { addAppointment, getDateInDays, waitForAudio } from '../support/appointments';
 import { captureScreen } from '../support/captureScreen';
 
@@ -50,7 +58,8 @@ test('preparing an appointment', async ({ page }) => {
   await fillField(page, 'What is it for?', 'Radiotherapy');
   await pickDate(page, /^Date/, '2027-02-01');
   await page.getByRole('switch', { name: 'Repeat' }).click();
-  for (const name of ['Tue', 'Wed', 'Thu', 'Fri']) await page.getByRole('checkbox', { name }).click();
+  for (const name of ['Tue', 'Wed', 'Thu', 'Fri'])
+    await page.getByRole('checkbox', { name }).click();
   await pickDate(page, /^Until/, '2027-03-12');
   await captureScreen(page, 'appointment-editor');
 });

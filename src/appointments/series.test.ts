@@ -1,11 +1,11 @@
 import { toCalendarDate, toClockTime, toLocalDateTime } from '@/dates/calendar';
 import { updateRecord } from '@/db/records';
+import { appointments } from '@/db/schema/appointments';
 import type { Store } from '@/db/store';
 import { createRecord } from '@test/createRecord';
 import { createStore } from '@test/createStore';
 import { buildAppointment } from '@test/factories/diary';
 
-import { listAppointments } from './repository';
 import { applyEditToSeries, createSeries, listSeriesTimes, MAX_SERIES_LENGTH } from './series';
 
 const WORKING_DAYS = [1, 2, 3, 4, 5];
@@ -47,7 +47,7 @@ describe('listSeriesTimes', () => {
 describe('a stored series of four visits', () => {
   let store: Store;
 
-  const listVisits = () => listAppointments(store, '2099-01-01', 10);
+  const listVisits = () => store.db.select().from(appointments).orderBy(appointments.startsAt);
 
   async function editSecondVisit(changes: object) {
     const second = (await listVisits())[1]!;

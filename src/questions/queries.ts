@@ -27,7 +27,6 @@ export type QuestionGroup = 'planned' | 'unplanned' | 'answered';
 
 const MAX_APPOINTMENT_CHOICES = 150;
 
-
 export async function getLinkedQuestion(store: Store, id: string): Promise<LinkedQuestion | null> {
   const [item] = await selectQuestions(store, eq(questions.id, id));
   return item ?? null;
@@ -125,6 +124,9 @@ function selectQuestions({ db, ownerId }: Store, condition: SQL | undefined) {
       fileCount: selectLinkCounts(questions).fileCount,
     })
     .from(questions)
-    .leftJoin(appointments, and(eq(appointments.ownerId, ownerId), eq(appointments.id, questions.appointmentId)))
+    .leftJoin(
+      appointments,
+      and(eq(appointments.ownerId, ownerId), eq(appointments.id, questions.appointmentId)),
+    )
     .where(and(eq(questions.ownerId, ownerId), condition));
 }

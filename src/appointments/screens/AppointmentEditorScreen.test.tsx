@@ -107,7 +107,8 @@ describe('the second of four visits in a series', () => {
     await screen.findByText('Change the 2 later visits too');
   });
 
-  const listLocations = async () => (await listStoredAppointments()).map(({ location }) => location);
+  const listLocations = async () =>
+    (await listStoredAppointments()).map(({ location }) => location);
 
   it('is edited alone by default', async () => {
     await fillField('Where', 'Room 2');

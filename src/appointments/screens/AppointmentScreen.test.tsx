@@ -13,7 +13,11 @@ beforeEach(async () => {
   const appointment = buildAppointment({ title: 'MRI/CT results' });
   appointmentId = await createRecord(device.store, 'appointments', appointment);
   for (const [sortOrder, text] of ['Can I drive?', 'Can I <b>fly</b>?'].entries()) {
-    await createRecord(device.store, 'questions', buildQuestion({ appointmentId, text, sortOrder }));
+    await createRecord(
+      device.store,
+      'questions',
+      buildQuestion({ appointmentId, text, sortOrder }),
+    );
   }
 });
 
@@ -29,7 +33,9 @@ it('reorders questions with buttons', async () => {
 });
 
 it('offers to mark a past appointment as done', async () => {
-  await updateRecord(device.store, 'appointments', appointmentId, { startsAt: getInstantInDays(-1) });
+  await updateRecord(device.store, 'appointments', appointmentId, {
+    startsAt: getInstantInDays(-1),
+  });
   await openAppointment();
 
   await pressControl('Mark as done');

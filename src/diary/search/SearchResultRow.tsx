@@ -71,7 +71,6 @@ function formatResultDate({ table, occurredAt }: SearchResult): string | null {
   return hasTime ? formatDateTime(occurredAt) : formatDate(occurredAt);
 }
 
-
 const useStyles = createThemedStyles(({ tones }) => ({
   match: { fontWeight: '600', backgroundColor: tones.amber.tint },
 }));

@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import { getToday } from '@/dates/calendar';
-import { getRecord, getTombstone } from '@/db/records';
+import { getRecord } from '@/db/records';
 import type { Store } from '@/db/store';
 import { SelectField } from '@/forms/SelectField';
 import { t } from '@/i18n';
+import { getDraft } from '@/records/drafts';
+import { NEW_DRAFT_KEY } from '@/records/editor/useInitialDraft';
 import { useLocalQuery } from '@/session/localData';
 
 import { formatAppointment } from '../links';
@@ -16,11 +18,11 @@ interface AppointmentOption {
   label: string;
 }
 
-export function AppointmentField({ form }: { form: QuestionForm }) {
+export function AppointmentField({ form, isNew = false }: { form: QuestionForm; isNew?: boolean }) {
   const { t } = useTranslation('questions');
-  const initialId = form.formState.defaultValues?.appointmentId;
-  const { data: options = [] } = useLocalQuery(['appointmentOptions', initialId], (store) =>
-    listOptions(store, initialId),
+  const initialId = form.formState.defaultValues?.appointmentId ?? null;
+  const { data: options = [] } = useLocalQuery(['appointmentOptions', initialId, isNew], (store) =>
+    listOptions(store, initialId, isNew),
   );
   if (options.length === 0) return null;
   return (
@@ -35,13 +37,20 @@ export function AppointmentField({ form }: { form: QuestionForm }) {
 }
 
 /** The upcoming appointments, and initialId even if it is over or still a draft. */
-async function listOptions(store: Store, initialId?: string | null): Promise<AppointmentOption[]> {
+async function listOptions(
+  store: Store,
+  initialId: string | null,
+  isNew: boolean,
+): Promise<AppointmentOption[]> {
   const options = (await listUpcomingAppointments(store, getToday())).map(toOption);
   if (!initialId || options.some(({ value }) => value === initialId)) return options;
 
   const appointment = await getRecord(store, 'appointments', initialId);
   if (appointment) return [toOption(appointment), ...options];
-  if (await getTombstone(store, 'appointments', initialId)) return options;
+  // An untouched appointment editor stores its draft only once it has a question.
+  const draft = await getDraft(store, 'appointments', NEW_DRAFT_KEY);
+  const isDeleted = !isNew && draft?.recordId !== initialId;
+  if (isDeleted) return options;
   return [{ value: initialId, label: t('questions:draftAppointment') }, ...options];
 }
 

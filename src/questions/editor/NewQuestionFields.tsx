@@ -37,7 +37,7 @@ export function NewQuestionFields({ form, recordId }: { form: QuestionForm; reco
     <>
       <FormCard>
         <TextField control={form.control} name="text" label={t('fields.text')} multiline />
-        <AppointmentField form={form} />
+        <AppointmentField form={form} isNew />
       </FormCard>
       <RecordingControl parentType="question" parentId={recordId} label={t('speak')} />
       {/* The attachment bar would show the running recording a second time. */}

@@ -48,7 +48,11 @@ async function addQuestionFrom(path: string) {
 
 it.each([
   ['treatments', 'Craniotomy', () => createRecord(device.store, 'treatments', buildTreatment())],
-  ['medications', 'Levetiracetam', () => createRecord(device.store, 'medications', buildMedication())],
+  [
+    'medications',
+    'Levetiracetam',
+    () => createRecord(device.store, 'medications', buildMedication()),
+  ],
   ['questions', 'Can I drive?', () => createRecord(device.store, 'questions', buildQuestion())],
   ['appointments', 'MRI scan', () => addAppointment('MRI scan', -1)],
   ['entries', 'Fatigue', addEntry],
