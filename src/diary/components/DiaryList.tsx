@@ -6,13 +6,13 @@ import { EmptyState } from '@/components/EmptyState';
 import { Column } from '@/components/Layout';
 import { GroupedList } from '@/components/screen/GroupedList';
 import { QueryState } from '@/components/states';
+import { DraftNotice } from '@/records/DraftNotice';
 import type { PagedQuery } from '@/records/usePagedQuery';
 import { usePatient } from '@/session/PatientContext';
 import { requestSync } from '@/sync/syncStatus';
 import { spacing } from '@/theme/tokens';
 
-import { type DiaryTab, TAB_APPEARANCE } from '../tabs';
-import { DraftNotice } from './DraftNotice';
+import { DIARY_TABS, type DiaryTab, TAB_APPEARANCE } from '../tabs';
 
 interface DiaryListProps<Item> {
   tab: DiaryTab;
@@ -29,6 +29,7 @@ export function DiaryList<Item extends { id: string }>({
   shortcut,
   ...listProps
 }: DiaryListProps<Item>) {
+  const { t } = useTranslation('diary');
   const items = pages.query.data ?? [];
   return (
     <GroupedList
@@ -36,7 +37,7 @@ export function DiaryList<Item extends { id: string }>({
       items={items}
       header={
         <Column style={{ paddingTop: spacing.xs }}>
-          <DraftNotice />
+          <DraftNotice tables={DIARY_TABS} getMessage={(table) => t(`drafts.${table}`)} />
           {items.length > 0 && shortcut}
         </Column>
       }

@@ -45,7 +45,7 @@ export function SearchResultRow({ result, prefixes }: SearchResultRowProps) {
       }
       title={title}
       subtitle={formatResultDate(result)}
-      onPress={() => router.push(table === 'conditions' ? '/conditions' : `/${table}/${id}`)}
+      onPress={() => router.push(`/${table}/${id}`)}
     >
       {!!excerpt && (
         <AppText variant="secondary" numberOfLines={4}>
