@@ -20,8 +20,13 @@ _DIGIT_BY_NUMERAL = {
 _SPELLING_RULES = [
     (re.compile(r"[ao]e(?=..|a)"), "e"),  # anaemia, oedema, apnoea, but not toes
     (re.compile(r"(?<=..)our"), "or"),  # tumour, but not hour
-    (re.compile(r"(?<=[bt])re(?=s?$)"), "er"),  # goitre, fibre
+    (re.compile(r"(?<=..[bt])re(?=s?$)"), "er"),  # goitre, fibre
     (re.compile(r"(?<=..[iy])z(?=[aei])"), "s"),  # generalized, paralyzed
+]
+_UNFINISHED_SPELLING_RULES = [
+    (re.compile(r"(?<=..)[ao]$|[ao]e(?=.?$)"), "e"),  # leuka, leukae, leukaem
+    (re.compile(r"(?<=..)ou$"), "or"),  # tumou
+    (re.compile(r"(?<=..[bt])r$"), "er"),  # goitr
 ]
 _LIGATURES = str.maketrans({"æ": "ae", "œ": "oe"})
 _APOSTROPHE = re.compile(r"['’‘ʼ`´]")
@@ -44,8 +49,10 @@ def split_words(text: str) -> list[str]:
 
 
 def fold_unfinished_spelling(word: str) -> str:
-    """Rewrite a word that stops inside a UK spelling: "leuka" to "leuke", "tumou" to "tumor"."""
-    return re.sub("ou$", "or", re.sub("(?<=..)[ao]$", "e", word))
+    """Rewrite a word that stops inside a UK spelling, as split_words would the whole word."""
+    for pattern, replacement in _UNFINISHED_SPELLING_RULES:
+        word = pattern.sub(replacement, word)
+    return word
 
 
 def _fold_characters(text: str) -> str:

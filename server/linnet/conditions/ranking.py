@@ -9,6 +9,9 @@ from linnet.conditions.vocabulary import CLOSE_SIMILARITY, QueryWord
 # A term that lacks a query word, other than a minor one, is listed only if it meets both.
 MIN_PARTIAL_TERM_COVERAGE = 0.6
 MIN_PARTIAL_QUERY_COVERAGE = 0.25
+# A word in at most about ten terms, such as "Morton's", identifies a term with less of it typed.
+RARE_WORD_WEIGHT = 8.5
+MIN_RARE_WORD_TERM_COVERAGE = 0.45
 MIN_FRACTION_OF_BEST_SCORE = 0.4
 # Enough to win between similar matches, but not to put "Brain metastases" above "Brain cancer".
 PREFERRED_TUMOUR_FACTOR = 1.25
@@ -67,13 +70,19 @@ def _score_candidate(candidate: Candidate, query_words: list[QueryWord]) -> floa
 
     query_coverage = matched_query_weight / sum(word.weight for word in query_words)
     term_coverage = min(1, sum(matched_term_weights.values()) / candidate.weight)
-    if is_partial and (
+    if not is_partial:
+        return candidate.priority * query_coverage * math.sqrt(term_coverage)
+
+    has_rare_word = any(weight >= RARE_WORD_WEIGHT for weight in matched_term_weights.values())
+    min_term_coverage = MIN_RARE_WORD_TERM_COVERAGE if has_rare_word else MIN_PARTIAL_TERM_COVERAGE
+    if (
         not has_close_match
-        or term_coverage < MIN_PARTIAL_TERM_COVERAGE
+        or term_coverage < min_term_coverage
         or query_coverage < MIN_PARTIAL_QUERY_COVERAGE
     ):
         return 0
-    return candidate.priority * query_coverage * math.sqrt(term_coverage)
+    # Its other words may contradict the query, as "shoulder" does "dislocated finger".
+    return candidate.priority * query_coverage * term_coverage**2
 
 
 def _is_duplicate(candidate: Candidate, listed: Candidate) -> bool:

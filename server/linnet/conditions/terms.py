@@ -12,10 +12,12 @@ from linnet.tumours import TumourType
 COMMON_PRIORITY = 1.0
 EVERYDAY_PRIORITY = 0.9
 OFFICIAL_PRIORITY = 0.72
-# By a code's first letter: pregnancy and newborns, injuries, and external causes.
-PRIORITY_BY_CHAPTER = (
-    dict.fromkeys("OP", 0.55) | dict.fromkeys("ST", 0.5) | dict.fromkeys("VWXY", 0.35)
-)
+PRIORITY_BY_CODE_PREFIXES = {
+    ("O", "P"): 0.55,  # Pregnancy and newborns
+    ("S", "T"): 0.5,  # Injuries
+    ("M24.3", "M24.4", "M84"): 0.42,  # Fractures and dislocations that are not injuries
+    ("V", "W", "X", "Y"): 0.35,  # External causes
+}
 # A synonym or inclusion term ranks just below a displayed name that matches as well.
 SYNONYM_FACTOR = 0.97
 
@@ -51,8 +53,15 @@ def list_terms(
         raise ValueError(f"Codes are not in ICD-10-CM: {', '.join(sorted(unknown_codes))}")
 
     for code, _, names in official_entries:
-        terms += _build_terms(code, names, PRIORITY_BY_CHAPTER.get(code[0], OFFICIAL_PRIORITY))
+        terms += _build_terms(code, names, _get_official_priority(code))
     return terms
+
+
+def _get_official_priority(code: str) -> float:
+    for prefixes, priority in PRIORITY_BY_CODE_PREFIXES.items():
+        if code.startswith(prefixes):
+            return priority
+    return OFFICIAL_PRIORITY
 
 
 def list_substituted_terms(terms: list[Term], substitutions: list[Substitution]) -> list[Term]:

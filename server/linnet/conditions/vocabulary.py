@@ -1,6 +1,7 @@
 """Finds the catalogue words that each typed word may stand for."""
 
 from dataclasses import dataclass
+from itertools import pairwise
 
 from sqlalchemy import text
 from sqlalchemy.orm import Session
@@ -55,6 +56,10 @@ _ALTERNATIVES_QUERY = text("""
         SELECT word, stem, 1.0::float AS similarity FROM condition_words WHERE word = typed
         UNION ALL
         SELECT typed, (ts_lexize('english_stem', typed))[1], 1.0
+        UNION ALL
+        -- The word joined to a neighbour, as in "sleep walking".
+        SELECT word, stem, 1.0 FROM condition_words
+        WHERE word = ANY(:joined_pairs) AND strpos(word, typed) > 0
         UNION ALL (
             -- Completions of an unfinished word.
             SELECT word, stem, 0.5 + 0.05 * least(length(typed), 6)
@@ -70,8 +75,8 @@ _ALTERNATIVES_QUERY = text("""
             WHERE word >= folded AND word < folded || '~' AND folded <> typed AND is_everyday
         )
         UNION ALL (
-            -- Corrections, unless it starts an everyday word. Any other catalogue word is
-            -- corrected only beside further words, which decide between the two readings.
+            -- Corrections, unless it starts an everyday word or is a plural. Any other catalogue
+            -- word is corrected only beside further words, which decide between the two readings.
             SELECT word, stem, 0.88 * spelling_ratio
             FROM condition_words, LATERAL (
                 SELECT 1 - levenshtein(typed, word, 1, 1, 2)::float / length(typed || word)
@@ -81,6 +86,10 @@ _ALTERNATIVES_QUERY = text("""
                   SELECT FROM condition_words
                   WHERE word >= typed AND word < typed || '~'
                     AND (is_everyday OR word = typed AND :is_single_word)
+              )
+              AND NOT EXISTS (
+                  SELECT FROM condition_words
+                  WHERE stem = (ts_lexize('english_stem', typed))[1] AND word || 's' = typed
               )
               AND (
                   word % typed
@@ -113,6 +122,11 @@ def expand_words(session: Session, words: list[str]) -> list[QueryWord]:
         # A short word is taken as complete once another follows it.
         "completable_words": [
             word for word in words if len(word) >= MIN_COMPLETABLE_LENGTH or word == words[-1]
+        ],
+        "joined_pairs": [
+            first + second
+            for first, second in pairwise(words)
+            if len(second) >= MIN_COMPLETABLE_LENGTH
         ],
         "is_single_word": len(words) == 1,
     }
