@@ -11,6 +11,7 @@ import typer
 from dev.environment import apply_defaults
 from dev.provisioning import check_services, delete_namespace, migrate_database
 from linnet.conditions.loading import load_conditions
+from linnet.conditions.schemas import ConditionMatch
 from linnet.conditions.search import find_conditions
 from linnet.database import open_session
 
@@ -22,6 +23,9 @@ class Case:
     query: str
     expected_prefixes: tuple[str, ...]
     kind: str
+
+    def accepts_match(self, match: ConditionMatch) -> bool:
+        return match.code.startswith(self.expected_prefixes)
 
 
 def read_cases(path: Path) -> list[Case]:
@@ -58,7 +62,7 @@ def _report_scores(cases: list[Case]) -> None:
     with open_session() as session:
         for case in cases:
             matches = find_conditions(session, case.query)[:3]
-            hits = [match.code.startswith(case.expected_prefixes) for match in matches]
+            hits = [case.accepts_match(match) for match in matches]
             top_1_count += any(hits[:1])
             top_3_counts[case.kind] += any(hits)
             if not any(hits):
