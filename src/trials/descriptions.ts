@@ -1,3 +1,5 @@
+import { daysInYear, monthsInYear } from 'date-fns/constants';
+
 import type { AgeRequirement, ComparedRequirement, TrialOverview } from '@/api/generated/types.gen';
 import { t } from '@/i18n';
 import { formatNumber, joinDetails } from '@/i18n/format';
@@ -40,6 +42,8 @@ export function describeAgeLimits({
   minimumYears,
   maximumYears,
 }: Omit<AgeRequirement, 'outcome'>): string {
+  const isInWholeYears = Number.isInteger(minimumYears ?? 0) && Number.isInteger(maximumYears ?? 0);
+  const formatAge = isInWholeYears ? formatNumber : formatAgeWithUnit;
   const minimum = formatAge(minimumYears ?? 0);
   if (maximumYears === null) return t('trials:ages.minimum', { minimum });
   const maximum = formatAge(maximumYears);
@@ -68,7 +72,9 @@ function describeActivity(grade: EcogGrade): string {
   return t(`trials:requirements.activity.grade${grade}`);
 }
 
-function formatAge(years: number): string {
-  if (Number.isInteger(years)) return String(years);
-  return t('trials:ages.months', { count: Math.round(years * 12) });
+function formatAgeWithUnit(years: number): string {
+  if (Number.isInteger(years)) return t('trials:ages.years', { count: years });
+  if (years * monthsInYear < 1)
+    return t('trials:ages.days', { count: Math.round(years * daysInYear) });
+  return t('trials:ages.months', { count: Math.round(years * monthsInYear) });
 }
