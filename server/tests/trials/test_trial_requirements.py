@@ -61,6 +61,7 @@ def test_inverts_an_exclusion_criterion(line, expected):
         "No evidence of progression after radiotherapy",
         "Participants can be newly diagnosed, in treatment, or in follow-up",
         "Cohort B: recurrent ependymoma",
+        "Newly diagnosed patients: a single lesion on MRI",
         "IDH-mutant or wildtype glioma",
         "The result of an MGMT methylation study is available",
         "Tissue for the determination of MGMT promoter methylation",

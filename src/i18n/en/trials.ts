@@ -78,13 +78,14 @@ export const trials = {
     anyDistance: 'Any distance',
     removeTown: 'Remove {{town}}',
     near: 'Near {{city}}',
+    credit: 'Place names are from GeoNames.',
     noTowns: 'We could not find that town. Check the spelling, or try a larger town nearby.',
   },
   birthYear: {
     title: 'What year were you born?',
     title_carer: 'What year was the person you care for born?',
     label: 'Year of birth',
-    hint: 'We use it to leave out trials for other age groups.',
+    hint: 'It leaves out trials for other ages.',
     invalid: 'Enter the year as four digits, such as 1968.',
     future: 'That year is in the future.',
     skip: 'Not now',
@@ -146,7 +147,7 @@ export const trials = {
     title_carer: 'How it compares with them',
     quotation: '“{{text}}”',
     furtherCriteria:
-      'Linnet picked these out automatically and can be wrong. The trial has further criteria.',
+      'This is guidance, picked out automatically, and it can be wrong. The trial has further criteria.',
     none: 'Linnet could not pick out anything to compare. The trial still has criteria of its own.',
     editDetails: 'Add or change details',
   },
@@ -171,7 +172,7 @@ export const trials = {
     noBevacizumab: 'Never had bevacizumab (Avastin)',
     activity: {
       grade0: 'Fully active, or nearly so',
-      grade1: 'Up and about, without needing care',
+      grade1: 'Up and about',
       grade2: 'Up for more than half the day',
       grade3: 'Able to manage some self-care',
       grade4: 'Well enough to take part',
@@ -196,7 +197,6 @@ export const trials = {
     registry: 'Open the registry’s page',
     source: '{{trialId}}, from {{name}}.',
     updated: 'Last updated {{date}}.',
-    guidance: 'This is guidance.',
   },
   criteria: {
     title: 'Full eligibility text',

@@ -49,7 +49,7 @@ function SummaryCard({ summary }: { summary: string }) {
         selectable={!isCollapsed}
         numberOfLines={isCollapsed ? COLLAPSED_LINE_COUNT : undefined}
       >
-        {summary}
+        {isCollapsed ? summary.replace(/\s+/g, ' ') : summary}
       </AppText>
       {isCollapsed && (
         <Button

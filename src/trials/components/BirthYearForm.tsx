@@ -50,7 +50,7 @@ export function BirthYearForm({ birthYear, skipLabel, onDone }: BirthYearFormPro
         label={t('trials:birthYear.label')}
         hint={t('trials:birthYear.hint')}
         inputMode="numeric"
-        autoComplete="birthdate-year"
+        autoComplete="off"
         enterKeyHint="done"
         onSubmitEditing={() => submitForm()}
       />

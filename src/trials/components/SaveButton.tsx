@@ -35,7 +35,7 @@ export function SaveButton({ trial }: { trial: TrialReference }) {
         />
       </View>
       <IconButton
-        icon="bookmark-remove-outline"
+        icon="bookmark"
         variant="tinted"
         label={t('saved.remove')}
         onPress={toggleSaved}

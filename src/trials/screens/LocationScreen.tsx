@@ -3,6 +3,7 @@ import { Keyboard } from 'react-native';
 
 import type { TownMatch } from '@/api/generated/types.gen';
 import { zTownSearchRequest } from '@/api/generated/zod.gen';
+import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { ListCard } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
@@ -64,6 +65,9 @@ export function LocationScreen() {
           }
         </QueryState>
       )}
+      <AppText variant="secondary" color="muted">
+        {t('trials:location.credit')}
+      </AppText>
     </Screen>
   );
 }

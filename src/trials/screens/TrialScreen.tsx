@@ -83,7 +83,7 @@ function TrialContent({ trial, options }: { trial: TrialRecord; options: SearchO
     <>
       {!isOpenStatus(trial.status) && <Notice tone="amber" message={t('trial.notOpen')} />}
       <AppText variant="secondary" color="muted">
-        {t('trial.guidance')} {t('confirm', { context: options.textContext })}
+        {t('confirm', { context: options.textContext })}
       </AppText>
       <ComparisonSection trial={trial} options={options} />
       <ListCard>

@@ -20,7 +20,7 @@ _RECURRENT_ADJECTIVE = r"(?:recurrent|relapsed|relapsing|progressive)"
 _RECURRENCE = r"(?:recurrence|relapse|progression)"
 _RETURNED = (
     rf"{_RECURRENT_ADJECTIVE}(?=\W+(?:\S+ ){{0,9}}?\(?{_DISEASE}|\W+(?:or |and )?refractory"
-    r"| (?:after|following))"
+    r"| (?:after|following|patients?|participants?|subjects?|setting))"
     rf"|(?:is|be) {_RECURRENT_ADJECTIVE}"
     rf"|(?:first|second|third|1st|2nd) (?:tumou?r |disease )?{_RECURRENCE}"
     r"|(?:evidence (?:of|for)|confirmed|documented|unequivocal|proven)"

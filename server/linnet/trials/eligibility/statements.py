@@ -25,7 +25,7 @@ _COHORT = compile_pattern(
     r"|sub ?protocol|aim)s? #?(?:\d+[a-z]?|(?-i:[A-H]\d?|I{1,3}[ab]?|IV))\b(?! (?:clinical )?trial)"
     r"|(?:dose )?(?:escalation|expansion)(?= (?:phase|part|only|(?-i:[A-D]\b))|:)|dose expansion"
     r"|\b(?!(?:for|in|to|the|of|on)\s)\w+ (?:cohort|stratum)\b(?! (?:\d|(?-i:[A-I]+\b)))"
-    r"|safety (?:run|lead) in"
+    r"|safety (?:run|lead) in|^(?:newly diagnosed|recurrent) (?:patient|participant|subject)(?=s?:)"
     r"|^(?:for )?(?:caregiver|healthy (?:volunteer|control))s?"
 )
 # "(Cohort B only)" limits its sentence, but a longer aside only describes an exception.

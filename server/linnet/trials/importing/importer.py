@@ -74,6 +74,9 @@ def import_studies(
     if unlist_missing:
         _unlist_trials_except(session, [*report.imported_ids, *report.skip_reasons])
     _record_source(session, source_name)
+    # Until autovacuum runs, searches would be planned for the tables' previous size.
+    for model in (Trial, TrialDocument, TrialLocation):
+        session.execute(text(f"ANALYZE {model.__tablename__}"))
     return report
 
 
@@ -114,6 +117,7 @@ def _unlist_trials_except(session: Session, trial_ids: list[str]) -> None:
 def _record_source(session: Session, source_name: str) -> None:
     """Date the list by its newest record, because a file imported today can be months old."""
     today = get_current_time().date()
-    newest_update = session.scalar(select(func.max(Trial.updated_on))) or today
+    is_listed = Trial.status != TrialStatus.UNLISTED
+    newest_update = session.scalar(select(func.max(Trial.updated_on)).where(is_listed)) or today
     session.execute(delete(TrialSource))
     session.add(TrialSource(name=source_name, updated_on=min(newest_update, today)))
