@@ -13,7 +13,7 @@ import {
 } from '../support/actions';
 import { API_URL } from '../support/addresses';
 import { captureScreen } from '../support/captureScreen';
-import { createSummaryLink, selectAreas } from '../support/sharing';
+import { createSummaryLink, toggleAreas } from '../support/sharing';
 
 test('carer invitation', async ({ page, context }) => {
   await createPatient(page);
@@ -22,7 +22,7 @@ test('carer invitation', async ({ page, context }) => {
   await captureScreen(page, 'sharing-empty');
   await pressButton(page, 'Invite a carer');
   await fillField(page, 'Their e-mail address', 'family.member@example.com');
-  await selectAreas(page, ['Appointments', 'Seizures', 'Mood']);
+  await toggleAreas(page, ['Appointments', 'Seizures', 'Mood']);
   await captureScreen(page, 'carer-invitation');
   await pressButton(page, 'Continue');
   await captureScreen(page, 'carer-confirmation');
@@ -46,7 +46,7 @@ test('summary link', async ({ page }) => {
   await signIn(page, SEEDED_PATIENT);
   await openTab(page, 'Sharing');
   await pressButton(page, 'Make a summary');
-  await selectAreas(page, ['Medications', 'Seizures', 'Questions']);
+  await toggleAreas(page, ['Medications', 'Seizures', 'Questions']);
   await captureScreen(page, 'summary-editor');
   await fillField(page, 'Who is it for?', 'Epilepsy nurse');
   await pressButton(page, 'Create link');
@@ -68,7 +68,7 @@ test('shared diary', async ({ page }) => {
 
 test('summary page', async ({ page }) => {
   await signIn(page, SEEDED_PATIENT);
-  await page.goto(await createSummaryLink(page, ['Everything']));
+  await page.goto(await createSummaryLink(page, ['Everything'], '90 days'));
   await captureWebPage(page, 'summary-page');
   await page.pdf({ path: 'screenshots/summary-page.pdf', preferCSSPageSize: true });
   await page.goto(`${API_URL}/s/unknown`);

@@ -2,6 +2,7 @@ from uuid import uuid4
 
 from sqlalchemy import delete, update
 
+from linnet.attachments.service import mark_missing_files_pending
 from linnet.auth.models import AuthSession, SignInCode
 from linnet.database import open_session
 from linnet.grants.models import CarerGrant, GrantStatus
@@ -23,3 +24,4 @@ def finish_restore() -> None:
         session.execute(
             update(CarerGrant).values(status=GrantStatus.REVOKED, version=CarerGrant.version + 1)
         )
+    mark_missing_files_pending()
