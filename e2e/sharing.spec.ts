@@ -165,5 +165,6 @@ test('the summary page makes no further request', async ({ page, otherPage: clin
 
   await clinicianPage.goto(url, { waitUntil: 'networkidle' });
 
+  await expect(clinicianPage.getByRole('img', { name: /^Chart of Mood/ })).toBeVisible();
   expect(requestedUrls).toEqual([url]);
 });

@@ -35,6 +35,18 @@ def test_as_needed_medication_counts_only_taken_doses(patient):
     assert "10 mg as needed Taken as needed 1" in read_summary(patient)
 
 
+def test_counts_say_when_a_medication_was_entered_late(patient):
+    store_medication(patient, build_phase("2 mg", "2026-01-01"), created_at="2026-03-22T00:00")
+
+    assert "Not recorded 10 Added to Linnet on 22 Mar 2026" in read_summary(patient)
+
+
+def test_medication_entered_after_the_range_shows_no_zero_counts(patient):
+    store_medication(patient, build_phase("2 mg", "2026-01-01"), created_at="2026-04-10T00:00")
+
+    assert "08:00 No doses counted Added to Linnet after these dates" in read_summary(patient)
+
+
 def test_latest_dose_change_is_shown(patient):
     store_medication(
         patient,

@@ -21,9 +21,9 @@ def store_entry(patient, tracker_id, time, **content):
 @pytest.mark.parametrize(
     ("higher_is_better", "expected"),
     [
-        (True, "Worst 1 10 Mar 2026"),
-        (False, "Worst 9 10 Mar 2026"),
-        (None, "Lowest 1 10 Mar 2026 Highest 9 10 Mar 2026"),
+        (True, "Worst 1 10 Mar"),
+        (False, "Worst 9 10 Mar"),
+        (None, "Lowest 1 10 Mar Highest 9 10 Mar"),
     ],
 )
 def test_scale_shows_first_latest_and_worst(patient, higher_is_better, expected):
@@ -31,14 +31,26 @@ def test_scale_shows_first_latest_and_worst(patient, higher_is_better, expected)
     values_outside_range = {"02-28T09:00": 0, "04-01T09:00": 10}
     store_tracker(patient, "scale", values | values_outside_range, higherIsBetter=higher_is_better)
 
-    assert f"First 4 2 Mar 2026 Latest 6 20 Mar 2026 {expected}" in read_summary(patient)
+    assert f"First 4 2 Mar Latest 6 20 Mar {expected}" in read_summary(patient)
 
 
 def test_days_follow_the_patients_zone_across_a_clock_change(patient):
     update_profile(patient, timeZone="Europe/London")
     store_tracker(patient, "scale", {"03-27T23:30": 1, "03-29T23:30": 2})
 
-    assert "First 1 27 Mar 2026 Latest 2 30 Mar 2026" in read_summary(patient)
+    assert "First 1 27 Mar Latest 2 30 Mar" in read_summary(patient)
+
+
+def test_dates_have_a_year_if_the_range_exceeds_one(patient):
+    store_tracker(patient, "scale", {"03-02T09:00": 4})
+
+    assert "First 4 2 Mar 2026" in read_summary(patient, rangeFrom="2025-03-01")
+
+
+def test_sleep_is_shown_in_hours_and_minutes(patient):
+    store_record(patient, "wearableSamples", metric="sleepMinutes", date="2026-03-02", value=403)
+
+    assert "Average 6h 43m" in read_summary(patient)
 
 
 def test_single_decimal_number_is_shown_exactly(patient):
@@ -50,7 +62,7 @@ def test_single_decimal_number_is_shown_exactly(patient):
 def test_count_shows_daily_totals(patient):
     store_tracker(patient, "count", {"03-02T09:00": 2, "03-02T18:00": 3})
 
-    assert "First 5 2 Mar 2026" in read_summary(patient)
+    assert "First 5 2 Mar" in read_summary(patient)
 
 
 def test_boolean_counts_days_with_a_yes(patient):
@@ -63,7 +75,7 @@ def test_choice_shows_frequencies(patient):
     values = {"03-02T09:00": "Poor", "03-03T09:00": "Good", "03-04T09:00": "Good"}
     store_tracker(patient, "choice", values)
 
-    assert "First Poor 2 Mar 2026 Latest Good 4 Mar 2026 Good 2 Poor 1" in read_summary(patient)
+    assert "First Poor 2 Mar Latest Good 4 Mar Good 2 Poor 1" in read_summary(patient)
 
 
 def test_archived_tracker_without_entries_in_the_range_is_omitted(patient):

@@ -8,6 +8,10 @@ export const sharing = {
     nobodyTitle: 'Nobody is sharing with you yet',
     nobodyMessage: 'Ask the person you care for to invite {{email}} from their Sharing tab.',
   },
+  ownDiary: {
+    title: 'Sharing your own diary',
+    message: 'A diary that someone shares with you is never included. Only they can share it.',
+  },
   areas: {
     medications: { name: 'Medications', description: 'Doses, and which were taken' },
     seizures: { name: 'Seizures', description: 'When, and for how long' },
@@ -23,13 +27,13 @@ export const sharing = {
   areaChoice: {
     selectAll: 'Everything',
     required: 'Please choose at least one thing to share.',
-    andMore: '{{names}} and {{count}} more',
+    andMore: '{{names}} and {{count}}\u00A0more',
   },
   permissions: {
     read: { name: 'Read only', description: 'They can look, but not change anything.' },
     add: {
       name: 'Can add entries',
-      description: 'They can also log in the trackers you share. You see who added each entry.',
+      description: 'They can also add to the trackers you share. You see who added each entry.',
     },
   },
   carers: {

@@ -1,6 +1,7 @@
 import * as Haptics from 'expo-haptics';
 import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import type { Area } from '@/api/generated/types.gen';
 import { AppText } from '@/components/AppText';
@@ -13,6 +14,8 @@ import { radii, sizes, spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/useTheme';
 
 import { ALL_AREAS, sortAreas } from '../areas';
+
+const MIN_TILE_WIDTH = 150;
 
 export function AreasField<Values extends FieldValues, Output>({
   control,
@@ -55,6 +58,8 @@ export function AreasField<Values extends FieldValues, Output>({
 
 function CheckboxTile({ label, isSelected, onPress }: Action & { isSelected: boolean }) {
   const styles = useStyles();
+  // Equal columns, as many as the longest label allows.
+  const flexBasis = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
   return (
     <Touchable
       role="checkbox"
@@ -64,13 +69,13 @@ function CheckboxTile({ label, isSelected, onPress }: Action & { isSelected: boo
         void Haptics.selectionAsync();
         onPress();
       }}
-      style={[styles.tile, isSelected && styles.selected]}
+      style={[styles.tile, { flexBasis }, isSelected && styles.selected]}
     >
       <Icon
         name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}
         color={isSelected ? 'accent' : 'muted'}
       />
-      <AppText variant="secondaryLabel" color={isSelected ? 'accent' : 'text'}>
+      <AppText variant="secondaryLabel" color={isSelected ? 'accent' : 'text'} style={styles.label}>
         {label}
       </AppText>
     </Touchable>
@@ -78,11 +83,10 @@ function CheckboxTile({ label, isSelected, onPress }: Action & { isSelected: boo
 }
 
 const useStyles = createThemedStyles(({ colors, tones }) => ({
-  // Two columns, or one when a label needs more than half the width.
+  label: { flexShrink: 1 },
   tile: {
     flexGrow: 1,
-    minWidth: '48%',
-    maxWidth: '100%',
+    flexShrink: 1,
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',

@@ -35,6 +35,7 @@ export function InvitationConfirmation({
             <Badge key={area} {...AREA_APPEARANCE[area]} label={t(`areas.${area}.name`)} />
           ))}
         </WrapRow>
+        <AppText color="muted">{t(`permissions.${invitation.permission}.description`)}</AppText>
       </Card>
       <Button label={t('invitation.send')} onPress={onConfirm} />
       <Button label={t('invitation.change')} variant="plain" onPress={onClose} />

@@ -12,6 +12,7 @@ import { useBackButton } from '@/components/useBackButton';
 
 import { ButtonRow } from './ButtonRow';
 import { OwnDataScreen } from './OwnDataScreen';
+import { OwnDiaryNotice } from './OwnDiaryNotice';
 import { SharingErrorNotice } from './SharingErrorNotice';
 
 interface OnlineFormScreenProps<Values extends FieldValues, Output> extends PropsWithChildren {
@@ -65,6 +66,7 @@ export function OnlineFormScreen<Values extends FieldValues, Output>({
         </>
       }
     >
+      <OwnDiaryNotice />
       {children}
     </OwnDataScreen>
   );

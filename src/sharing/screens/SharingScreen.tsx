@@ -10,6 +10,7 @@ import { requestSync } from '@/sync/syncStatus';
 
 import { CarersSection } from '../components/CarersSection';
 import { OwnDataScreen } from '../components/OwnDataScreen';
+import { OwnDiaryNotice } from '../components/OwnDiaryNotice';
 import { SharedDiariesSection } from '../components/SharedDiariesSection';
 import { SummariesSection } from '../components/SummariesSection';
 import { useGrants, useShareLinks, useSharingRefresh } from '../hooks/queries';
@@ -44,6 +45,7 @@ function OwnSharingSections() {
   if (!grants.data || !links.data) return <LoadingState />;
   return (
     <>
+      <OwnDiaryNotice />
       <CarersSection grants={grants.data} />
       <SummariesSection links={links.data} />
     </>

@@ -151,6 +151,10 @@ describe('as a carer', () => {
     expect(screen.queryByText(/You are looking at/)).toBeNull();
   });
 
+  it('says that the tab shares only the account’s own diary', async () => {
+    expect(await screen.findByText('Sharing your own diary')).toBeVisible();
+  });
+
   it('leaves a patient’s diary', async () => {
     await pressControl(/Sam’s diary/);
     await pressControl('Leave this diary');

@@ -20,18 +20,15 @@ def format_number(value: float) -> str:
 
 
 def format_seconds(total_seconds: int) -> str:
-    return _format_base_60(total_seconds, "min", "s")
+    minutes, seconds = divmod(total_seconds, 60)
+    if minutes == 0:
+        return f"{seconds} s"
+    return f"{minutes} min {seconds} s" if seconds else f"{minutes} min"
 
 
 def format_minutes(total_minutes: float) -> str:
-    return _format_base_60(round(total_minutes), "h", "min")
-
-
-def _format_base_60(total: int, major_unit: str, minor_unit: str) -> str:
-    major, minor = divmod(total, 60)
-    if major == 0:
-        return f"{minor} {minor_unit}"
-    return f"{major} {major_unit} {minor} {minor_unit}" if minor else f"{major} {major_unit}"
+    hours, minutes = divmod(round(total_minutes), 60)
+    return f"{hours}h {minutes}m" if minutes else f"{hours}h"
 
 
 FILTERS = {

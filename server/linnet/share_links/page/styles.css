@@ -35,6 +35,7 @@ ul { list-style: none; }
 
 .brand { display: flex; align-items: center; gap: 0.5rem; margin-bottom: 1.25rem; font-size: 1.125rem; }
 .brand svg { width: 2rem; height: 2rem; }
+.printed-name { display: none; }
 .patient { display: grid; gap: 1rem; }
 .diagnosis { font-size: 1.25rem; font-weight: 600; }
 .facts { display: grid; grid-template-columns: auto 1fr; gap: 0.375rem 1rem; font-size: 0.9375rem; }
@@ -45,7 +46,8 @@ ul { list-style: none; }
 
 .rows > li + li { margin-top: 0.75rem; padding-top: 0.75rem; border-top: 1px solid var(--divider); }
 .medication, .seizures, .grid { display: grid; gap: 0.75rem; }
-.medication .statistics { align-self: center; padding: 0.5rem 0.75rem; border-radius: 0.75rem; background: var(--page); }
+.grid { grid-template-columns: repeat(auto-fill, minmax(min(17rem, 100%), 1fr)); }
+.counts { align-self: center; padding: 0.5rem 0.75rem; border-radius: 0.75rem; background: var(--page); }
 .change { color: var(--tone); font-size: 0.9375rem; font-weight: 600; }
 .note { font-size: 0.9375rem; }
 .note p { white-space: pre-wrap; }
@@ -78,19 +80,27 @@ article .statistics { margin-top: 0.5rem; }
 @media (min-width: 44rem), print {
   .patient { grid-template-columns: 1fr auto; align-items: end; }
   .medication { grid-template-columns: 1fr 18rem; }
-  .grid, .seizures { grid-template-columns: 1fr 1fr; }
-  .seizures { gap: 2.75rem; }
+  .seizures { grid-template-columns: 1fr 1fr; gap: 2.75rem; }
   .dated { display: grid; grid-template-columns: 14rem 1fr; align-items: baseline; }
 }
 
 @page { size: A4; margin: 14mm; @bottom-right { content: counter(page) " of " counter(pages); font: 8pt sans-serif; } }
 @media print {
   html { background: none; font-size: 9.5pt; }
-  body { max-width: none; padding: 0; }
+  /* A table's header repeats on every page, so each sheet names the patient. */
+  body { display: table; table-layout: fixed; width: 100%; max-width: none; padding: 0; }
+  header { display: table-header-group; break-inside: avoid; }
+  .brand { margin-bottom: 0.75rem; }
+  .printed-name { display: block; flex: 1; font-weight: 600; text-align: right; }
   h2 { break-after: avoid; }
   li, article, .seizures { break-inside: avoid; }
   section { margin-top: 1rem; }
   .card { padding: 0.75rem 1rem; border: 1px solid var(--border); border-radius: 0.75rem; box-decoration-break: clone; }
   .rows > li + li { margin-top: 0.5rem; padding-top: 0.5rem; }
   .note summary span { display: none; }
+  /* A note cannot be expanded on paper. */
+  @supports selector(::details-content) {
+    .note summary { display: none; }
+    .note::details-content { content-visibility: visible; }
+  }
 }

@@ -33,7 +33,10 @@ class MedicationSummary:
     instructions: str | None
     as_needed: bool
     status: MedicationStatus
-    # Each of these four is None unless it falls within the summary's dates.
+    # Whether doses were due within the summary's dates before the day the medication was entered.
+    is_entered_late: bool
+    # Each of these five is None unless it falls within the summary's dates.
+    entry_date: date | None
     start_date: date | None
     end_date: date | None
     phase: MedicationPhase | None
@@ -64,6 +67,7 @@ def _summarise_medication(
         return None
 
     now = get_current_time()
+    entry_date = scope.to_local_time(medication.created_at).date()
     status_date = min(now.astimezone(scope.time_zone).date(), scope.last_date)
     started_phases = [phase for phase in phases if phase.start_date <= min(status_date, stop_date)]
     has_ended = end_date < status_date or stop_date <= status_date
@@ -75,6 +79,8 @@ def _summarise_medication(
         instructions=medication.instructions,
         as_needed=medication.as_needed,
         status="ended" if has_ended else _get_ongoing_status(started_phases, status_date),
+        is_entered_late=entry_date > max(start_date, scope.first_date),
+        entry_date=_filter_date(entry_date, scope),
         start_date=_filter_date(start_date, scope),
         end_date=_filter_date(last_dose_date, scope),
         phase=next((phase for phase in candidates if _is_phase_shared(phase, scope)), None),

@@ -1,5 +1,5 @@
 {# Coordinates are percentages, so a chart fills any width without distorting its marks. #}
-{% from "components.html" import render_statistic %}
+{% from "components.html" import format_scoped_date, render_statistic %}
 
 {% macro render_axes(scope, description, bottom_label, top_label) %}
 <div class="chart" role="img" aria-label="{{ description }}">
@@ -37,14 +37,14 @@
     {% if not loop.first %}
 <line{% if day.day_index > loop.previtem.day_index + 1 %} class="gap"{% endif %} x1="{{ to_x(loop.previtem) }}" y1="{{ to_y(loop.previtem.mean) }}" x2="{{ x }}" y2="{{ y }}"/>
     {% endif %}
-<circle cx="{{ x }}" cy="{{ y }}" r="{{ 2.5 if days|length <= 45 else 1.5 }}"/>
+<circle cx="{{ x }}" cy="{{ y }}" r="{{ 2.5 if scope.day_count <= 31 or days|length <= 10 else 1.25 }}"/>
   {% endfor %}
 {% endcall %}
 {% endmacro %}
 
 {% macro render_series_statistics(scope, days, format_value, higher_is_better=none) %}
 {% macro render_reading(label, day, attribute) %}
-{{ render_statistic(label, format_value(day[attribute]), scope.get_date(day.day_index)|date) }}
+{{ render_statistic(label, format_value(day[attribute]), format_scoped_date(scope, scope.get_date(day.day_index))) }}
 {% endmacro %}
 {# Reversed, so that the most recent day wins a tie. #}
 {% set lowest = days|reverse|min(attribute="minimum") %}

@@ -10,6 +10,9 @@
 <div><dt>{{ label }}</dt> <dd><bdi>{{ value }}</bdi></dd>{% if detail %} <dd class="detail">{{ detail }}</dd>{% endif %}</div>
 {% endmacro %}
 
+{# Within a range of up to a year, the day and month identify a date. #}
+{% macro format_scoped_date(scope, value) %}{{ value|day if scope.day_count <= 365 else value|date }}{% endmacro %}
+
 {% macro render_note(text, max_length=280) %}
 {% if text and text|length > max_length %}
 <details class="note">

@@ -8,10 +8,34 @@
   {%- for weekday in (phase.weekdays or [])|sort %}{{ " on " if loop.first else ", " }}{{ weekday_names[weekday] }}{% endfor %}
 {%- endmacro %}
 
+{% macro render_counts(medication) %}
+{% set counts = medication.counts %}
+<div class="counts">
+  {# Zeros for a time before the medication was entered would read as doses that were not taken. #}
+  {% if not medication.is_entered_late or counts.taken or counts.skipped or counts.not_recorded or counts.taken_as_needed %}
+  <dl class="statistics">
+    {% if not medication.as_needed or counts.taken or counts.skipped %}
+    {{ render_statistic("Taken", counts.taken) }}
+    {{ render_statistic("Skipped", counts.skipped) }}
+    {{ render_statistic("Not recorded", counts.not_recorded) }}
+    {% endif %}
+    {% if medication.as_needed or counts.taken_as_needed %}
+    {{ render_statistic("Taken as needed", counts.taken_as_needed) }}
+    {% endif %}
+  </dl>
+  {% else %}
+  <p class="muted">No doses counted</p>
+  {% endif %}
+  {% if medication.is_entered_late %}
+  <p class="caption">Added to Linnet {{ "on " ~ medication.entry_date|date if medication.entry_date else "after these dates" }}</p>
+  {% endif %}
+</div>
+{% endmacro %}
+
 {% call render_section("Medications", "plum", summary.medications) %}
 <ul class="card rows">
   {% for medication in summary.medications %}
-  {% set phase, change, counts = medication.phase, medication.latest_change, medication.counts %}
+  {% set phase, change = medication.phase, medication.latest_change %}
   <li class="medication">
     <div>
       <h3>
@@ -43,18 +67,9 @@
       <p class="change">{{ "Starts" if medication.status == "not_started" else "Started" }} on {{ medication.start_date|date }}</p>
       {% endif %}
     </div>
-    <dl class="statistics">
-      {% if not medication.as_needed or counts.taken or counts.skipped %}
-      {{ render_statistic("Taken", counts.taken) }}
-      {{ render_statistic("Skipped", counts.skipped) }}
-      {{ render_statistic("Not recorded", counts.not_recorded) }}
-      {% endif %}
-      {% if medication.as_needed or counts.taken_as_needed %}
-      {{ render_statistic("Taken as needed", counts.taken_as_needed) }}
-      {% endif %}
-    </dl>
+    {{ render_counts(medication) }}
   </li>
   {% endfor %}
 </ul>
-<p class="caption">Counts are doses. A dose that was not recorded may still have been taken.</p>
+<p class="caption">Doses are counted from when a medication was added to Linnet. A dose that was not recorded may still have been taken.</p>
 {% endcall %}

@@ -1,5 +1,5 @@
 {% from "charts.html" import render_axes, render_bar %}
-{% from "components.html" import render_note, render_section, render_statistic %}
+{% from "components.html" import format_scoped_date, render_note, render_section, render_statistic %}
 {% set seizures = summary.seizures %}
 {% set type_names = {
   "focalAware": "Focal, aware", "focalImpairedAwareness": "Focal, impaired awareness",
@@ -14,7 +14,7 @@
     <dl class="statistics">
       {{ render_statistic("Count", seizures.count) }}
       {{ render_statistic("Longest", seizures.longest_seconds|seconds if seizures.longest_seconds else "Not timed") }}
-      {{ render_statistic("Latest", latest_time|day) }}
+      {{ render_statistic("Latest", format_scoped_date(scope, latest_time)) }}
       {{ render_statistic("Rescue doses", seizures.rescue_count) }}
     </dl>
     {% set top = seizures.counts_by_day_index.values()|max %}

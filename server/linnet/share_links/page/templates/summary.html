@@ -6,6 +6,7 @@
   "customTrackers": "other trackers", "wearables": "wearables", "treatments": "treatments",
   "appointments": "appointments", "conditions": "other conditions", "questions": "questions",
 } %}
+{% block printed_name %}{{ profile.display_name or "" }}{% endblock %}
 {% block content %}
 <main>
   {% if link.is_preview %}

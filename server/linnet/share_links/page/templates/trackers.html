@@ -1,5 +1,5 @@
 {% from "charts.html" import render_bar_chart, render_line_chart, render_series_statistics %}
-{% from "components.html" import render_section, render_statistic %}
+{% from "components.html" import format_scoped_date, render_section, render_statistic %}
 
 {% macro format_number(value) %}{{ value|number }}{% endmacro %}
 {% macro format_answer(value) %}{{ "Yes" if value else "No" }}{% endmacro %}
@@ -32,8 +32,8 @@
 {% set latest = choices|max(attribute="last_recorded_at") %}
 <p class="caption">How often each was chosen</p>
 <dl class="statistics">
-  {{ render_statistic("First", first.choice, scope.to_local_time(first.first_recorded_at)|date) }}
-  {{ render_statistic("Latest", latest.choice, scope.to_local_time(latest.last_recorded_at)|date) }}
+  {{ render_statistic("First", first.choice, format_scoped_date(scope, scope.to_local_time(first.first_recorded_at))) }}
+  {{ render_statistic("Latest", latest.choice, format_scoped_date(scope, scope.to_local_time(latest.last_recorded_at))) }}
 </dl>
 <dl class="frequencies">
   {% for item in choices %}

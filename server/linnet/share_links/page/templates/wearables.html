@@ -1,5 +1,5 @@
 {% from "charts.html" import render_bar_chart, render_line_chart %}
-{% from "components.html" import render_section, render_statistic %}
+{% from "components.html" import format_scoped_date, render_section, render_statistic %}
 {% set metric_names = {"steps": "Steps", "sleepMinutes": "Sleep", "restingHr": "Resting heart rate (bpm)"} %}
 
 {% call render_section("Wearables", "blue", summary.wearables) %}
@@ -10,8 +10,8 @@
   <article class="card series">
     <h3>{{ metric_names[metric] }}</h3>
     <dl class="statistics">
-      {{ render_statistic("First", format_value(days[0].mean), scope.get_date(days[0].day_index)|date) }}
-      {{ render_statistic("Latest", format_value(days[-1].mean), scope.get_date(days[-1].day_index)|date) }}
+      {{ render_statistic("First", format_value(days[0].mean), format_scoped_date(scope, scope.get_date(days[0].day_index))) }}
+      {{ render_statistic("Latest", format_value(days[-1].mean), format_scoped_date(scope, scope.get_date(days[-1].day_index))) }}
       {{ render_statistic("Average", format_value(days|sum(attribute="mean") / days|length)) }}
     </dl>
     {% if metric == "restingHr" %}
