@@ -1,6 +1,8 @@
 import { and, eq, type SQL } from 'drizzle-orm';
 
 import type { TableName } from '@/api/generated/types.gen';
+import { saveRecord } from '@/db/records';
+import { extractContent } from '@/db/rows';
 import { attachments } from '@/db/schema/attachments';
 import { drafts } from '@/db/schema/drafts';
 import { recordings } from '@/db/schema/recordings';
@@ -43,10 +45,10 @@ export async function saveDraft<Table extends TableName>(
 /** Call once the draft's record is saved. Its attachments then start to sync. */
 export async function completeDraft(store: Store, draft: DraftIdentity): Promise<void> {
   await store.db.delete(drafts).where(matchDraft(store, draft.tableName, draft.key));
-  await store.db
-    .update(attachments)
-    .set({ syncState: 'local' })
-    .where(matchDraftAttachments(store, draft));
+  const rows = await store.db.select().from(attachments).where(matchDraftAttachments(store, draft));
+  for (const row of rows) {
+    await saveRecord(store, 'attachments', row.id, extractContent<'attachments'>(row));
+  }
 }
 
 export async function discardDraft(store: Store, draft: DraftIdentity): Promise<void> {
