@@ -1,4 +1,4 @@
-import { httpAttachmentApi } from '@/api/httpAttachmentApi';
+import { createHttpAttachmentApi } from '@/api/httpAttachmentApi';
 import { createHttpServices } from '@/api/httpServices';
 import { databaseFiles } from '@/services/device/databaseFiles';
 import { filePicker } from '@/services/device/filePicker';
@@ -20,7 +20,7 @@ import { createFakeHealthStore } from '../fakes/healthStore';
 export function createBrowserServices(apiUrl: string): Services {
   return {
     ...createHttpServices(apiUrl),
-    attachmentApi: httpAttachmentApi,
+    attachmentApi: createHttpAttachmentApi(),
     audioPlayer,
     databaseFiles,
     DatePicker,

@@ -43,8 +43,9 @@ def build_jpeg(width: int, height: int, get_brightness: Callable[[float, float],
     plane.update(b"".join(row.ljust(plane.line_size) for row in rows))
     output = io.BytesIO()
     with av.open(output, "w", format="mjpeg") as container:
-        stream = container.add_stream("mjpeg", options={"qmax": "3"})
-        stream.width, stream.height, stream.pix_fmt = width, height, "yuvj420p"
+        stream = container.add_stream(
+            "mjpeg", options={"qmax": "3"}, width=width, height=height, pix_fmt="yuvj420p"
+        )
         container.mux([*stream.encode(frame), *stream.encode()])
     return output.getvalue()
 

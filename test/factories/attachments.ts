@@ -18,3 +18,12 @@ export function buildAttachment(
     ...overrides,
   };
 }
+
+/** A PDF's signature, padded with zeros. */
+export function buildPdfBytes(sizeBytes: number) {
+  const bytes = new Uint8Array(sizeBytes);
+  bytes.set(Buffer.from('%PDF-1.4'));
+  return bytes;
+}
+
+export const PDF_BYTES = buildPdfBytes(100);

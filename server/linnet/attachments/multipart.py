@@ -12,7 +12,7 @@ from linnet.attachments.errors import FileTooLargeError, IncompleteFileError
 from linnet.errors import InvalidRequestError
 
 # Allows for the boundaries and part headers around the file.
-FORM_OVERHEAD_BYTES = 4_096
+_FORM_OVERHEAD_BYTES = 4_096
 
 
 @asynccontextmanager
@@ -43,6 +43,6 @@ async def _limit_stream(request: Request, max_bytes: int) -> AsyncGenerator[byte
     byte_count = 0
     async for chunk in request.stream():
         byte_count += len(chunk)
-        if byte_count > max_bytes + FORM_OVERHEAD_BYTES:
+        if byte_count > max_bytes + _FORM_OVERHEAD_BYTES:
             raise FileTooLargeError(f"file exceeds the limit of {max_bytes} bytes")
         yield chunk

@@ -1,13 +1,15 @@
+import sys
 from typing import Annotated
 from urllib.parse import quote
 from uuid import UUID
 
+from anyio import CapacityLimiter, to_thread
 from fastapi import APIRouter, Query, Request
 from fastapi.concurrency import run_in_threadpool
 from fastapi.responses import StreamingResponse
 
 from linnet.attachments import service
-from linnet.attachments.multipart import FORM_OVERHEAD_BYTES, receive_file
+from linnet.attachments.multipart import receive_file
 from linnet.attachments.schemas import UploadRequest, UploadResponse
 from linnet.attachments.storage import stream_file, translate_storage_errors
 from linnet.attachments.validation import MAX_BYTES_BY_KIND
@@ -15,11 +17,10 @@ from linnet.auth.dependencies import CallerId
 from linnet.errors import ErrorBody
 from linnet.records.attachments import UploadState
 
-router = APIRouter(
-    prefix="/attachments",
-    tags=["attachments"],
-    max_body_size=max(MAX_BYTES_BY_KIND.values()) + FORM_OVERHEAD_BYTES,
-)
+router = APIRouter(prefix="/attachments", tags=["attachments"])
+
+# Writing a file to S3 holds about 15 MB. Received files wait for their turn on disk.
+_write_limiter = CapacityLimiter(2)
 
 PatientId = Annotated[UUID, Query(alias="patientId")]
 
@@ -40,6 +41,8 @@ def start_upload(body: UploadRequest, caller_id: CallerId) -> UploadResponse:
     "/{attachment_id}/content",
     openapi_extra={"requestBody": _FORM_BODY},
     responses={507: {"model": ErrorBody}},
+    # receive_file applies the limit of the attachment's kind instead.
+    max_body_size=sys.maxsize,
 )
 async def upload_content(
     attachment_id: UUID, patient_id: PatientId, caller_id: CallerId, request: Request
@@ -49,7 +52,9 @@ async def upload_content(
     )
     with translate_storage_errors():
         async with receive_file(request, MAX_BYTES_BY_KIND[attachment.kind]) as file:
-            await run_in_threadpool(service.complete_upload, attachment, file)
+            await to_thread.run_sync(
+                service.complete_upload, attachment, file, limiter=_write_limiter
+            )
     return UploadResponse(upload_state=UploadState.UPLOADED)
 
 

@@ -20,7 +20,8 @@ logger = logging.getLogger(__name__)
 
 # The smallest part that S3 accepts. By default s3fs would buffer 50 MB of each file.
 _WRITE_BLOCK_BYTES = 5 * MEGABYTE
-_READ_CHUNK_BYTES = MEGABYTE
+_READ_BLOCK_BYTES = MEGABYTE
+_READ_CHUNK_BYTES = MEGABYTE // 4
 
 
 @contextmanager
@@ -58,7 +59,7 @@ def has_file(owner_id: UUID, attachment_id: UUID) -> bool:
 def stream_file(owner_id: UUID, attachment_id: UUID) -> Iterator[bytes]:
     """Open the file now, so that a failure is raised before a response starts."""
     filesystem, path = _resolve_path(owner_id, attachment_id, "content")
-    return _read_chunks(filesystem.open(path, "rb", block_size=_READ_CHUNK_BYTES))
+    return _read_chunks(filesystem.open(path, "rb", block_size=_READ_BLOCK_BYTES))
 
 
 def delete_file(owner_id: UUID, attachment_id: UUID) -> None:

@@ -22,7 +22,11 @@ export function OptionsButton({ attachment, onShare }: OptionsButtonProps) {
   const { t } = useTranslation(['attachments', 'common']);
   const { title } = attachment;
   const [isRenaming, setIsRenaming] = useState(false);
-  const deletion = useLocalMutation((store) => deleteRecord(store, 'attachments', attachment.id));
+  const deletion = useLocalMutation(async (store) => {
+    await deleteRecord(store, 'attachments', attachment.id);
+    // An onSuccess callback would be dropped, because the deletion unmounts this button.
+    showToast(t('options.deleted'));
+  });
 
   async function showOptions() {
     const choice = await showDialog({
@@ -31,13 +35,7 @@ export function OptionsButton({ attachment, onShare }: OptionsButtonProps) {
       choices: [
         { value: 'rename', label: t('options.rename'), variant: 'tinted' },
         { value: 'share', label: t('options.share'), variant: 'tinted' },
-        {
-          value: 'delete',
-          label: t('options.delete'),
-
-          variant: 'plain',
-          tone: 'red',
-        },
+        { value: 'delete', label: t('options.delete'), variant: 'plain', tone: 'red' },
       ],
     });
     if (choice === 'rename') setIsRenaming(true);
@@ -51,8 +49,7 @@ export function OptionsButton({ attachment, onShare }: OptionsButtonProps) {
       message: t('options.deleteMessage'),
       confirmLabel: t('common:delete'),
     });
-    if (isConfirmed)
-      deletion.mutate(undefined, { onSuccess: () => showToast(t('options.deleted')) });
+    if (isConfirmed) deletion.mutate();
   }
 
   return (

@@ -98,8 +98,9 @@ async function prepareImage(
     if (uri === null) return { reason: t('attachments:refusals.notImage') };
     const bytes = await fileStorage.readTemporaryFile(uri);
     await fileStorage.deleteTemporaryFile(uri);
-    if (bytes.length <= MAX_IMAGE_BYTES)
+    if (bytes.length <= MAX_IMAGE_BYTES) {
       return { kind: 'image', mimeType: 'image/jpeg', title, bytes };
+    }
   }
   return { reason: t('attachments:refusals.imageTooLarge') };
 }

@@ -50,12 +50,7 @@ async function pickImages(filePicker: FilePicker, maxCount: number): Promise<Pic
     message: t('attachments:photo.message'),
     choices: [
       { value: 'camera', label: t('attachments:photo.camera') },
-      {
-        value: 'library',
-        label: t('attachments:photo.library'),
-
-        variant: 'tinted',
-      },
+      { value: 'library', label: t('attachments:photo.library'), variant: 'tinted' },
     ],
   });
   if (source === null) return [];

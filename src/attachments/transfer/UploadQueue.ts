@@ -93,8 +93,10 @@ export class UploadQueue {
       this.setStatus(attachment.id, { state: 'uploading', fraction });
     onProgress(0);
     if ((await attachmentApi.startUpload(key)) === 'pending') {
-      const options = { signal: this.abortController.signal, onProgress };
-      await attachmentApi.uploadContent(key, await fileStorage.getFormValue(path), options);
+      const file = await fileStorage.getFormValue(path);
+      const { signal } = this.abortController;
+      if (signal.aborted) return;
+      await attachmentApi.uploadContent(key, file, { signal, onProgress });
     }
     await markUploaded(this.context.database.db, attachment);
     this.retries.delete(attachment.id);
@@ -113,8 +115,8 @@ export class UploadQueue {
   }
 
   private setStatus(attachmentId: string, status: UploadStatus): void {
-    if (!this.abortController.signal.aborted)
-      useUploadStatuses.setState({ [attachmentId]: status });
+    if (this.abortController.signal.aborted) return;
+    useUploadStatuses.setState({ [attachmentId]: status });
   }
 }
 

@@ -1,4 +1,4 @@
-import { httpAttachmentApi } from '@/api/httpAttachmentApi';
+import { createHttpAttachmentApi } from '@/api/httpAttachmentApi';
 import { createHttpServices } from '@/api/httpServices';
 
 import type { Services } from '../types';
@@ -20,7 +20,7 @@ import { shareSheet } from './shareSheet';
 export function createDeviceServices(apiUrl: string): Services {
   return {
     ...createHttpServices(apiUrl),
-    attachmentApi: httpAttachmentApi,
+    attachmentApi: createHttpAttachmentApi(),
     audioPlayer,
     databaseFiles,
     DatePicker,

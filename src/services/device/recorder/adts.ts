@@ -35,7 +35,7 @@ export function parseAdts(
   bytes: Uint8Array,
   maxDurationSec: number,
 ): (AacAudio & { durationSec: number; nextOffset: number | null }) | null {
-  let frame = readFrame(bytes, 0);
+  let frame = findFrame(bytes, 0);
   if (!frame) return null;
   const { format } = frame;
   const frameDurationSec = SAMPLES_PER_FRAME / format.sampleRate;
@@ -46,14 +46,22 @@ export function parseAdts(
   while (frame && frames.length < maxFrameCount) {
     frames.push(frame.payload);
     offset = frame.endOffset;
-    frame = readFrame(bytes, offset);
+    frame = findFrame(bytes, offset);
   }
   const durationSec = frames.length * frameDurationSec;
   return { format, frames, durationSec, nextOffset: frame ? offset : null };
 }
 
+/** Skips bytes that start no frame, such as a tag, so that the audio after them is kept. */
+function findFrame(bytes: Uint8Array, startOffset: number): Frame | null {
+  for (let offset = startOffset; offset + HEADER_BYTES <= bytes.length; offset++) {
+    const frame = readFrame(bytes, offset);
+    if (frame) return frame.endOffset <= bytes.length ? frame : null;
+  }
+  return null;
+}
+
 function readFrame(bytes: Uint8Array, offset: number): Frame | null {
-  if (offset + HEADER_BYTES > bytes.length) return null;
   const header = new DataView(bytes.buffer, bytes.byteOffset + offset, HEADER_BYTES);
   const readBits = (firstBit: number, bitCount: number) =>
     (header.getUint32(Math.floor(firstBit / 8)) << (firstBit % 8)) >>> (32 - bitCount);
@@ -67,9 +75,7 @@ function readFrame(bytes: Uint8Array, offset: number): Frame | null {
 
   const sampleRate = SAMPLE_RATES[sampleRateIndex];
   const payloadOffset = offset + HEADER_BYTES + (hasCrc ? CRC_BYTES : 0);
-  if (!hasSyncWord || !sampleRate || endOffset < payloadOffset || endOffset > bytes.length) {
-    return null;
-  }
+  if (!hasSyncWord || !sampleRate || endOffset < payloadOffset) return null;
   return {
     format: { objectType, sampleRateIndex, sampleRate, channelCount },
     payload: bytes.subarray(payloadOffset, endOffset),
