@@ -42,7 +42,7 @@ export function TreatmentBar({ treatment, range, plot, plotLeft }: TreatmentBarP
       <View style={[styles.bar, { marginLeft: offset, width: Math.max(BAR_HEIGHT, width) }]} />
       <View style={styles.titleRow}>
         <View style={[styles.indent, { width: offset }]} />
-        <AppText variant="badge" color="muted" style={styles.title}>
+        <AppText variant="badge" color="accent" style={styles.title}>
           {title}
         </AppText>
       </View>
@@ -55,8 +55,8 @@ const useStyles = createThemedStyles(({ tones }) => ({
   bar: {
     height: BAR_HEIGHT,
     borderRadius: BAR_HEIGHT / 2,
-    backgroundColor: tones.muted.color,
-    opacity: 0.7,
+    backgroundColor: tones.accent.color,
+    opacity: 0.45,
   },
   // The title starts under its bar, and moves left as far as it needs to fit.
   titleRow: { flexDirection: 'row' },

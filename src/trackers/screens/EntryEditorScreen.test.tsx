@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 import { addDays } from 'date-fns';
 
 import {
@@ -32,7 +32,7 @@ describe('a new entry', () => {
 
   async function reopenEditor() {
     await pressControl('Close');
-    await pressControl('Keep as a draft');
+    await fireEventAsync.press(await screen.findByText('Keep as a draft'));
     await pressControl('Log Mood');
   }
 

@@ -34,17 +34,18 @@ export function SeizureGuidance({ isProlonged }: { isProlonged: boolean }) {
 
   return (
     <>
-      {isProlonged && (
-        <Notice
-          tone="red"
-          icon="alert-outline"
-          title={t('timer.emergencyTitle')}
-          message={t('timer.emergencyMessage')}
-        />
-      )}
       {isProlonged || isHelpRequested ? (
         <>
+          {/* First, so that large text does not push it off the screen. */}
           <EmergencyCallButton />
+          {isProlonged && (
+            <Notice
+              tone="red"
+              icon="alert-outline"
+              title={t('timer.emergencyTitle')}
+              message={t('timer.emergencyMessage')}
+            />
+          )}
           <SeizurePlanSection />
         </>
       ) : (
