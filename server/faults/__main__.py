@@ -7,6 +7,7 @@ import asyncio
 import random
 import sys
 from collections import Counter
+from collections.abc import Awaitable, Callable
 from uuid import uuid4
 
 import httpx
@@ -44,7 +45,7 @@ async def sync_until_success(phone: Phone) -> None:
 
 
 async def inject_faults(deployment: Deployment, client: httpx.AsyncClient) -> None:
-    scenarios = {
+    scenarios: dict[str, Callable[[], Awaitable[None]]] = {
         "Kill the first API process": lambda: restart_process(deployment.apis[0]),
         "Kill the second API process": lambda: restart_process(deployment.apis[1]),
         "Kill a worker": lambda: restart_process(deployment.workers[0]),
