@@ -23,6 +23,7 @@ test('home of a patient', async ({ page }) => {
   await page.clock.setSystemTime(await page.evaluate(() => new Date().setHours(9, 41)));
   await signIn(page, SEEDED_PATIENT);
   await page.getByRole('button', { name: 'Move cycle 3' }).waitFor();
+  await page.getByRole('button', { name: /^Ondansetron/ }).waitFor();
   await captureScreen(page, 'home');
   await pressButton(page, 'Move cycle 3');
   await pickDate(page, /^New start date/, lightFormat(addDays(Date.now(), 10), 'yyyy-MM-dd'));

@@ -34,6 +34,7 @@ test('medication details', async ({ page }) => {
 test('medication changes', async ({ page }) => {
   await openMedicationList(page);
   await pressButton(page, /^Levetiracetam/);
+  await findText(page, 'See all doses').waitFor();
   await captureScreen(page, 'medication');
   await pressButton(page, 'See all doses');
   await captureScreen(page, 'dose-history');

@@ -25,3 +25,13 @@ export async function setClockTime(page: Page, hour: number, minute: number) {
   ] as const);
   await page.clock.setSystemTime(time);
 }
+
+/** Returns the distinct times of day of the dose reminders that the preview has scheduled. */
+export function listReminderTimes(page: Page) {
+  return page.evaluate(() => {
+    const reminders: { fireAt: number }[] = JSON.parse(
+      localStorage.getItem('scheduledNotifications') ?? '[]',
+    );
+    return [...new Set(reminders.map(({ fireAt }) => new Date(fireAt).toTimeString().slice(0, 5)))];
+  });
+}

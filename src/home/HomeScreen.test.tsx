@@ -4,8 +4,10 @@ import { addDays } from 'date-fns';
 import { createId } from '@/db/ids';
 import { saveRecord } from '@/db/records';
 import { buildAppointment } from '@test/factories/diary';
-import { buildMedication } from '@test/factories/medications';
-import { createPatientDevice, renderApp } from '@test/renderApp';
+import { buildCycle, buildMedication } from '@test/factories/medications';
+import { buildTracker } from '@test/factories/trackers';
+import { saveMedication, setClock } from '@test/medications';
+import { createCarerDevice, createPatientDevice, pressControl, renderApp } from '@test/renderApp';
 
 it('lists each of today’s doses', async () => {
   const device = await createPatientDevice();
@@ -33,4 +35,46 @@ it('skips a cancelled appointment when choosing the next', async () => {
   await renderApp(device);
 
   expect(await screen.findByText('Blood test')).toBeVisible();
+});
+
+it('suggests first steps until they are hidden', async () => {
+  await renderApp(await createPatientDevice());
+
+  await pressControl('Hide these suggestions');
+
+  expect(await screen.findByText('Nothing due today')).toBeVisible();
+});
+
+describe('for a carer', () => {
+  async function openHome(grant: Parameters<typeof createCarerDevice>[0]) {
+    setClock('2027-06-01T08:00');
+    const device = await createCarerDevice(grant);
+    await saveMedication(device.store, [{}]);
+    await saveMedication(device.store, [buildCycle(1, '2027-06-02', false)]);
+    await saveMedication(device.store, [{ schedule: [] }], { asNeeded: true });
+    await saveRecord(device.store, 'trackers', createId(), buildTracker());
+    await renderApp(device);
+  }
+
+  it('shows doses without a control that changes them', async () => {
+    await openHome({ areas: ['medications'], permission: 'add' });
+
+    await screen.findByText('0 of 2 taken');
+
+    expect(screen.queryAllByRole('button', { name: /^(I took|Record|Yes|Move|Add)/ })).toEqual([]);
+  });
+
+  it('shows only where to find Mood with a read-only grant for it', async () => {
+    await openHome({ areas: ['mood'], permission: 'read' });
+
+    await screen.findByRole('button', { name: 'Mood' });
+
+    expect(screen.queryByText(/medications|Next appointment|^Log how/)).toBeNull();
+  });
+
+  it('offers to log Mood with a grant to add it', async () => {
+    await openHome({ areas: ['mood'], permission: 'add' });
+
+    expect(await screen.findByRole('button', { name: 'Log Mood' })).toBeVisible();
+  });
 });

@@ -23,7 +23,7 @@ const TABS = [
 
 /** Tells a carer which tab holds each granted area, since Home shows only some of them. */
 export function SharedAreasSection() {
-  const { t } = useTranslation(['home', 'common']);
+  const { t } = useTranslation(['home', 'common', 'sharing']);
   const { canRead } = usePatient();
   return (
     <Section title={t('sharedWithYou')}>
@@ -33,6 +33,10 @@ export function SharedAreasSection() {
             key={name}
             leading={<IconTile icon={icon} tone="blue" />}
             title={t(`common:tabs.${name}`)}
+            subtitle={areas
+              .filter(canRead)
+              .map((area) => t(`sharing:areas.${area}.name`))
+              .join(', ')}
             onPress={() => router.navigate(`/${name}`)}
           />
         ))}

@@ -1,16 +1,12 @@
-import { setISODay } from 'date-fns';
-
 import type { MedicationContent, MedicationPhase } from '@/api/generated/types.gen';
 import { addCalendarDays, type CalendarDate, toCalendarDate } from '@/dates/calendar';
 import { t } from '@/i18n';
 import { formatDate, formatDateTime, formatTime, joinDetails } from '@/i18n/format';
+import { formatWeekday } from '@/i18n/weekdays';
 
 import { type Dose, getDoseState } from './doses';
+import { areAdjacent } from './phases';
 import { getNearestPhase } from './schedule';
-
-export function formatWeekday(isoWeekday: number): string {
-  return formatDate(setISODay(Date.now(), isoWeekday), 'weekday');
-}
 
 /** "Mon, Wed, Fri · 08:00" */
 export function describeTimes({ schedule, weekdays }: MedicationPhase): string {
@@ -42,12 +38,13 @@ export function describeMedication(medication: MedicationContent, today: Calenda
   return joinDetails(
     cycle && t('medications:cycle.title', { number: cycle.number }),
     describeTimes(phase),
-    endDate && t('medications:status.until', { date: formatDate(endDate, 'dayMonth') }),
+    describePhaseEnd(medication, phase),
   );
 }
 
+/** A no-break space keeps each number on the same line as its unit. */
 export function getDoseTitle({ medication, dose }: Dose): string {
-  return `${medication.name} ${dose}`;
+  return `${medication.name} ${dose.replace(/(\d) /g, '$1\u00A0')}`;
 }
 
 /** "08:00 · Taken at 08:04" */
@@ -74,6 +71,16 @@ export function describeLastTaken(takenAt: number | null, today: CalendarDate): 
   if (date === addCalendarDays(today, -1))
     return t('medications:asNeeded.takenYesterday', { time });
   return t('medications:asNeeded.takenOn', { dateTime: formatDateTime(takenAt) });
+}
+
+/** Names the dose that follows, so that the end of a step does not read as the end of the course. */
+function describePhaseEnd({ phases }: MedicationContent, phase: MedicationPhase): string | null {
+  if (phase.endDate === null) return null;
+  const date = formatDate(phase.endDate, 'dayMonth');
+  const nextPhase = phases.find((candidate) => areAdjacent(phase, candidate));
+  if (!nextPhase) return t('medications:status.until', { date });
+  const change = nextPhase.dose === phase.dose ? describeTimes(nextPhase) : nextPhase.dose;
+  return t('medications:status.untilChange', { date, change });
 }
 
 function describeDoseState(dose: Dose, now: number): string | null {

@@ -3,13 +3,13 @@ import { and, between, desc, eq, gte, lte } from 'drizzle-orm';
 import type { DoseLogContent } from '@/api/generated/types.gen';
 import { addCalendarDays, type CalendarDate, toCalendarDate } from '@/dates/calendar';
 import { createId, deriveId } from '@/db/ids';
-import { getRecord, saveRecord, updateRecord } from '@/db/records';
+import { deleteRecords, getRecord, saveRecord, updateRecord } from '@/db/records';
 import { doseLogs } from '@/db/schema/doseLogs';
 import type { Store } from '@/db/store';
 
 import { confirmCycle, findCycle } from './cycles';
 import { type Dose, type DoseRecords, getDoseState, listDoses } from './doses';
-import { findLatestDoseDate } from './phases';
+import { findLatestDoseDate, keepPhasesFrom } from './phases';
 import { listMedicationsFrom, type Medication } from './repository';
 
 export type DoseOutcome = Pick<DoseLogContent, 'status' | 'takenAt'>;
@@ -49,6 +49,14 @@ export async function recordDose(store: Store, dose: Dose, outcome: DoseOutcome)
   }
 }
 
+export async function deleteDoseLogs(store: Store, medicationId: string): Promise<void> {
+  const logs = await store.db
+    .select()
+    .from(doseLogs)
+    .where(and(eq(doseLogs.ownerId, store.ownerId), eq(doseLogs.medicationId, medicationId)));
+  await deleteRecords(store, 'doseLogs', logs);
+}
+
 export async function getLastTakenAt(
   { db, ownerId }: Store,
   medicationId: string,
@@ -85,8 +93,8 @@ export async function listDoseHistory(
     eq(doseLogs.medicationId, medication.id),
     lte(doseLogs.scheduledDate, today),
   );
-  // Today and yesterday can each be a dose date that has no history yet.
-  const dateCount = limit + 2;
+  // Today, yesterday and the day of entry can each be a tracked date that has no history.
+  const dateCount = limit + 3;
   const loggedDates = await db
     .selectDistinct({ date: doseLogs.scheduledDate })
     .from(doseLogs)
@@ -95,7 +103,7 @@ export async function listDoseHistory(
     .limit(dateCount);
   const distinctDates = new Set([
     ...loggedDates.map(({ date }) => date),
-    ...listLatestDoseDates(medication, today, dateCount),
+    ...listLatestTrackedDates(medication, today, dateCount),
   ]);
   const dates = [...distinctDates].sort().slice(-dateCount);
 
@@ -110,11 +118,15 @@ export async function listDoseHistory(
     .slice(0, limit);
 }
 
-function listLatestDoseDates(
-  { phases }: Medication,
+/** Returns the latest dates on which an unrecorded dose counts as missed. */
+function listLatestTrackedDates(
+  medication: Medication,
   lastDate: CalendarDate,
   limit: number,
 ): CalendarDate[] {
+  const phases = keepPhasesFrom(medication.phases, toCalendarDate(medication.createdAt)).filter(
+    ({ schedule, cycle }) => schedule.length > 0 && cycle?.isConfirmed !== false,
+  );
   const dates = [];
   let date = findLatestDoseDate(phases, lastDate);
   while (date !== null && dates.length < limit) {

@@ -61,7 +61,7 @@ it('names the medication when the user has chosen that', () => {
     preferences: { ...DEFAULTS, showsNames: true },
   });
 
-  expect(first!.body).toBe('Levetiracetam 500 mg');
+  expect(first!.body).toBe('Levetiracetam 500\u00A0mg');
 });
 
 it('asks about an unconfirmed cycle from the day before, and prompts none of its doses', () => {

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -21,10 +22,11 @@ import { TakenAtForm } from './TakenAtForm';
 interface AsNeededRowProps {
   medication: Medication;
   now: number;
-  onPress?(): void;
+  /** False on the medication's own screen, which already names it. */
+  linksToMedication?: boolean;
 }
 
-export function AsNeededRow({ medication, now, onPress }: AsNeededRowProps) {
+export function AsNeededRow({ medication, now, linksToMedication }: AsNeededRowProps) {
   const { t } = useTranslation('medications');
   const canRecord = usePatient().canWrite('medications');
   const { takeDoses } = useDoseActions();
@@ -45,9 +47,9 @@ export function AsNeededRow({ medication, now, onPress }: AsNeededRowProps) {
     <>
       <ListRow
         leading={<IconTile icon="medical-bag" tone="plum" />}
-        title={title}
-        subtitle={lastTakenText}
-        onPress={onPress}
+        title={linksToMedication ? title : lastTakenText}
+        subtitle={linksToMedication ? lastTakenText : null}
+        onPress={linksToMedication ? () => router.push(`/medications/${medication.id}`) : undefined}
         trailing={
           canRecord && (
             <Button

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { ListCard } from '@/components/Card';
@@ -20,12 +19,7 @@ export function AsNeededSection({ now }: { now: number }) {
     <Section title={t('asNeeded.title')}>
       <ListCard>
         {medications.map((medication) => (
-          <AsNeededRow
-            key={medication.id}
-            medication={medication}
-            now={now}
-            onPress={() => router.push(`/medications/${medication.id}`)}
-          />
+          <AsNeededRow key={medication.id} medication={medication} now={now} linksToMedication />
         ))}
       </ListCard>
     </Section>

@@ -7,12 +7,13 @@ import { Button } from '@/components/Button';
 import type { IconName } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
+import { toCalendarDate } from '@/dates/calendar';
 import { formatTime } from '@/i18n/format';
 import { usePatient } from '@/session/PatientContext';
 import { spacing, type Tone } from '@/theme/tokens';
 
 import { describeDose, getDoseTitle } from '../descriptions';
-import { type Dose, type DoseState, getDoseState } from '../doses';
+import { type Dose, type DoseState, getDoseState, isOverdue } from '../doses';
 import { useDoseActions } from '../useDoseActions';
 
 export const DOSE_ICONS: Record<DoseState, { icon: IconName; tone: Tone }> = {
@@ -54,7 +55,9 @@ export function DoseRow({ dose, now, onOpen }: DoseRowProps) {
     if (log && Date.now() - lastTakePressAt.current > DOUBLE_TAP_MS) deleteLog(log);
   }
 
-  const undoButton = log && (
+  // Older records are removed from the sheet, so that a stray tap cannot erase history.
+  const isRecent = dose.date === toCalendarDate(now) || !isOverdue(dose, now);
+  const undoButton = log && isRecent && (
     <View style={styles.undo}>
       <Button
         label={t('dose.undo')}

@@ -46,9 +46,8 @@ export function DoseSheet({ dose, group = [], now, linksToMedication, onClose }:
     label,
     onSubmit: (takenAt: number) => closeAndRun(() => takeDoses(doses, takenAt)),
   });
-  const takeActions = [
-    buildTakeAction(state === 'taken' ? t('dose.saveTime') : t('dose.take'), [dose]),
-  ];
+  const takeLabel = t(isOverdue(dose, now) ? 'dose.takeEarlier' : 'dose.take');
+  const takeActions = [buildTakeAction(state === 'taken' ? t('dose.saveTime') : takeLabel, [dose])];
   if (group.length > 1 && group.includes(dose)) {
     const label = t('dose.takeAll', { time: formatTime(dose.scheduledAt) });
     takeActions.push(buildTakeAction(label, group));

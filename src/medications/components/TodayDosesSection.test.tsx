@@ -85,7 +85,7 @@ describe('a dose at 08:00', () => {
     await pressControl(/^Levetiracetam/);
     await pickDate(/^Time/, '08:20');
 
-    await pressControl('I took it');
+    await pressControl('I already took it');
 
     expect(await screen.findByText('08:00 · Taken at 08:20')).toBeVisible();
   });
@@ -95,7 +95,7 @@ describe('a dose at 08:00', () => {
     await pressControl(/^Levetiracetam/);
     await pickDate(/^Time/, '20:20');
 
-    await pressControl('I took it');
+    await pressControl('I already took it');
 
     expect(await screen.findByText(/^That time has not come yet/)).toBeVisible();
   });

@@ -5,6 +5,7 @@ import type { MedicationContent } from '@/api/generated/types.gen';
 import { getToday } from '@/dates/calendar';
 import { DateField } from '@/forms/DateField';
 import { FormCard } from '@/forms/FormCard';
+import { WeekdaysField } from '@/forms/WeekdaysField';
 
 import { CycleFields } from './CycleFields';
 import { DoseField } from './DoseField';
@@ -14,7 +15,6 @@ import type { Plan } from './plan';
 import { PlanKindField } from './PlanKindField';
 import { StepFields } from './StepFields';
 import { TimesField } from './TimesField';
-import { WeekdaysField } from './WeekdaysField';
 
 interface ScheduleFieldsProps {
   form: UseFormReturn<MedicationValues, unknown, MedicationContent>;
@@ -59,7 +59,13 @@ function RegularFields({ control, hasWeekdays }: MedicationFieldsProps & { hasWe
   return (
     <FormCard>
       <DoseField control={control} />
-      {hasWeekdays && <WeekdaysField control={control} />}
+      {hasWeekdays && (
+        <WeekdaysField
+          control={control}
+          name="schedule.plan.weekdays"
+          label={t('fields.weekdays')}
+        />
+      )}
       <TimesField control={control} name="schedule.plan.times" label={t('fields.schedule')} />
       <DateField control={control} name="schedule.plan.startDate" label={t('fields.startDate')} />
       <DateField

@@ -5,6 +5,7 @@ import { TextField } from '@/forms/TextField';
 import { RecordAttachments } from '@/questions/components/RecordAttachments';
 import { RecordEditor } from '@/records/editor/RecordEditor';
 
+import { deleteDoseLogs } from '../doseRepository';
 import { getInitialValues } from '../editor/formValues';
 import { medicationSchema } from '../editor/medicationSchema';
 import { ScheduleFields } from '../editor/ScheduleFields';
@@ -20,6 +21,7 @@ export function MedicationEditorScreen({ medicationId }: { medicationId?: string
       deleteTitle={t('deleteTitle')}
       schema={medicationSchema}
       getInitialValues={getInitialValues}
+      afterDelete={deleteDoseLogs}
     >
       {({ form, recordId, isNew }) => (
         <>
