@@ -37,6 +37,12 @@ test('benefits questionnaire', async ({ page }) => {
   await chooseAnswer(page, 'No', 'Save');
   await captureScreen(page, 'benefit-unlisted');
   await pressButton(page, 'Show results');
+  await pressButton(page, /^Narrow down your list/);
+  await chooseAnswer(page, '18 or over');
+  await expect(findText(page, 'That is everything')).toBeVisible();
+  await captureScreen(page, 'benefits-follow-ups-done');
+  await pressButton(page, 'Show results');
+  await expect(findText(page, 'Nothing matched your answers')).toBeVisible();
   await captureScreen(page, 'benefits-empty');
 });
 

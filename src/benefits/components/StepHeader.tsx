@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { IconButton } from '@/components/IconButton';
 import { Column } from '@/components/Layout';
 import { ProgressBar } from '@/components/ProgressBar';
 import { goBack, StackHeader } from '@/components/screen/headers';
-import { IconButton } from '@/components/IconButton';
 import { useBackButton } from '@/components/useBackButton';
 import { spacing } from '@/theme/tokens';
 

@@ -172,7 +172,7 @@ describe('follow-ups', () => {
     await openBenefits(EMPLOYEE_ANSWERS);
 
     await pressControl(/^Narrow down your list/);
-    await pressControl('Skip this question');
+    await pressControl('Skip');
     await pressControl('Show results');
 
     expect(await screen.findByText('Your savings')).toBeVisible();

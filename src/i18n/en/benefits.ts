@@ -124,7 +124,7 @@ export const benefits = {
     title: 'Narrow down your list',
     subtitle_one: '1 optional question',
     subtitle_other: 'Up to {{count}} optional questions',
-    skip: 'Skip this question',
+    skip: 'Skip',
     done: {
       title: 'That is everything',
       message: 'Your list now takes these answers into account.',

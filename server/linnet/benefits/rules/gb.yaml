@@ -137,7 +137,7 @@ benefits:
   gb_personal_independence_payment:
     name: Personal Independence Payment
     category: money
-    summary: For long-term needs, at any income
+    summary: Does not depend on your income
     description: Known as PIP, it helps with the extra costs of a long-term condition. You can get it whether or not you work.
     conditions:
       - Aged 16 or over, and under State Pension age when you first claim.
@@ -164,7 +164,7 @@ benefits:
   gb_adult_disability_payment:
     name: Adult Disability Payment
     category: money
-    summary: For long-term needs, at any income
+    summary: Does not depend on your income
     description: Scotland’s payment for the extra costs of a long-term condition. You can get it whether or not you work.
     conditions:
       - Aged 16 or over, and under State Pension age when you first claim.
@@ -189,7 +189,7 @@ benefits:
   gb_disability_living_allowance:
     name: Disability Living Allowance
     category: money
-    summary: For a child’s extra needs, at any income
+    summary: For extra needs, at any income
     description: Known as DLA, it helps with the costs of a child who needs more care than others of their age.
     conditions:
       - The child is under 16.
@@ -217,7 +217,7 @@ benefits:
   gb_child_disability_payment:
     name: Child Disability Payment
     category: money
-    summary: For a child’s extra needs, at any income
+    summary: For extra needs, at any income
     description: Scotland’s payment for the costs of a child who needs more care than others of their age.
     conditions:
       - The child is under 16 when you apply.
@@ -241,7 +241,7 @@ benefits:
   gb_attendance_allowance:
     name: Attendance Allowance
     category: money
-    summary: For ongoing care needs, at any income
+    summary: For care needs, at any income
     description: A weekly payment for older people who need help with personal care, or someone to keep them safe.
     conditions:
       - State Pension age or over.
@@ -268,7 +268,7 @@ benefits:
   gb_pension_age_disability_payment:
     name: Pension Age Disability Payment
     category: money
-    summary: For ongoing care needs, at any income
+    summary: For care needs, at any income
     description: Scotland’s payment for older people who need care or supervision. It has replaced Attendance Allowance there.
     conditions:
       - State Pension age or over.
@@ -287,7 +287,7 @@ benefits:
   gb_statutory_sick_pay:
     name: Statutory Sick Pay
     category: money
-    summary: From your employer, for up to 28 weeks
+    summary: Paid for up to 28 weeks
     description: The least your employer must pay while you are too ill to work. Your contract may give you more.
     conditions:
       - You are an employee and are off sick.
@@ -308,7 +308,7 @@ benefits:
   gb_new_style_esa:
     name: New Style Employment and Support Allowance
     category: money
-    summary: When you have no sick pay, or it ends
+    summary: Instead of sick pay, or after it
     description: Known as ESA, it replaces some income when illness limits your work. Savings and a partner’s pay do not count.
     conditions:
       - Aged 16 or over, and under State Pension age.
