@@ -9,6 +9,7 @@ export const sharing = {
     nobodyMessage: 'Ask the person you care for to invite {{email}} from their Sharing tab.',
   },
   ownDiary: {
+    banner: 'You are looking at your own diary',
     title: 'Sharing your own diary',
     message: 'A diary that someone shares with you is never included. Only they can share it.',
   },

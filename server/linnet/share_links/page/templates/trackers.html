@@ -10,7 +10,7 @@
 <p class="caption">
   {% if tracker.type == "scale" %}
   0 {% if tracker.low_label %}(<bdi>{{ tracker.low_label }}</bdi>) {% endif %}to
-  10 {% if tracker.high_label %}(<bdi>{{ tracker.high_label }}</bdi>) {% endif %}·
+  10 {% if tracker.high_label %}(<bdi>{{ tracker.high_label }}</bdi>){% endif %}<br>
   {% elif tracker.type == "boolean" %}
   Yes on {{ days|selectattr("maximum")|list|length }} of
   {% elif tracker.type == "count" %}
