@@ -1,9 +1,11 @@
 import { setAccessToken } from '@/api/client';
 import { createId } from '@/db/ids';
 import { type LocalSetting, readSetting, writeSetting } from '@/db/localSettings';
+import { recordings } from '@/db/schema/recordings';
 import type { Services } from '@/services/types';
 
 import { deleteAccountDatabase, openAccountDatabase } from './accountDatabase';
+import { deleteAccountFiles } from './accountFiles';
 import { type Account, type Credentials, useSession } from './sessionStore';
 
 const CREDENTIALS_KEY = 'credentials';
@@ -40,16 +42,35 @@ export async function startSession(services: Services, credentials: Credentials)
   if (!isSameAccount) await previous?.database.close();
 }
 
-/** Signs out and removes everything that account stored on this phone. */
+/** Signs out and removes everything that account stored on this phone. Repeating it does nothing. */
 export async function eraseSession(services: Services, account: Account): Promise<void> {
-  await services.secureStorage.deleteItem(CREDENTIALS_KEY);
+  const { accountId, database } = account;
+  if (useSession.getState().account?.accountId !== accountId) return;
   setAccount(null);
-  await account.database.close();
-  await deleteAccountDatabase(services, account.accountId);
+
+  // A step that fails must not keep the database or the token on the phone.
+  await Promise.allSettled([
+    services.notifications.cancelAll(),
+    deleteUnsavedTakes(services, account),
+    deleteAccountFiles(services, accountId),
+  ]);
+  try {
+    await database.close();
+    await deleteAccountDatabase(services, accountId);
+  } finally {
+    // Last, so that an app terminated midway never looks signed out while it still holds data.
+    await services.secureStorage.deleteItem(CREDENTIALS_KEY);
+  }
 }
 
 export function expireSession(): void {
   useSession.setState({ isExpired: true });
+}
+
+async function deleteUnsavedTakes({ recorder }: Services, { database }: Account): Promise<void> {
+  for (const { takeName } of await database.db.select().from(recordings)) {
+    await recorder.deleteTake(takeName);
+  }
 }
 
 function setAccount(account: Account | null): void {

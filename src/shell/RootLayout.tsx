@@ -13,6 +13,7 @@ import { DialogHost } from '@/components/overlays/DialogHost';
 import { ToastHost } from '@/components/overlays/ToastHost';
 import { useServices } from '@/services/ServicesContext';
 import { restoreSession } from '@/session/lifecycle';
+import { restoreAppearance } from '@/session/preferences';
 import { useSession } from '@/session/sessionStore';
 import { useTheme } from '@/theme/useTheme';
 
@@ -44,9 +45,11 @@ function RootStack() {
   const startup = useQuery({
     queryKey: ['startup'],
     queryFn: () =>
-      Promise.all([restoreSession(services), MaterialCommunityIcons.loadFont()]).finally(
-        SplashScreen.hide,
-      ),
+      Promise.all([
+        restoreSession(services),
+        restoreAppearance(services),
+        MaterialCommunityIcons.loadFont(),
+      ]).finally(SplashScreen.hide),
     staleTime: 'static',
     gcTime: 0,
     throwOnError: true,

@@ -1,0 +1,1 @@
+export { SignOutScreen as default } from '@/settings/screens/SignOutScreen';

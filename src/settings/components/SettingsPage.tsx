@@ -1,0 +1,13 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+
+import { StackHeader } from '@/components/screen/headers';
+import { OwnDataScreen } from '@/sharing/components/OwnDataScreen';
+
+interface SettingsPageProps extends PropsWithChildren {
+  title: string;
+  footer?: ReactNode;
+}
+
+export function SettingsPage({ title, ...screenProps }: SettingsPageProps) {
+  return <OwnDataScreen header={<StackHeader title={title} />} {...screenProps} />;
+}
