@@ -17,7 +17,7 @@ test('acceptance 10: a condition picked from the search is saved with its code',
   await openNewCondition(page);
 
   await page.getByRole('textbox', { name: 'Condition' }).pressSequentially('epilepsy');
-  await pressButton(page, /^Epilepsy .* G40\.909$/);
+  await pressButton(page, /^Epilepsy G40\.909/);
   await pressButton(page, 'Save');
   await expect(findText(page, 'Saved')).toBeVisible();
   await page.reload();

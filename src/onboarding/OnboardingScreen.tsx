@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -34,6 +35,7 @@ function OnboardingSteps({ initialDraft }: { initialDraft: InitialDraft<'profile
   const { t } = useTranslation(['onboarding', 'common']);
   const { form } = useDraftForm(initialDraft, answersSchema);
   const [stepIndex, setStepIndex] = useState(0);
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const steps = STEPS_BY_ROLE[useWatch({ control: form.control, name: 'role' })];
   const { key, fields, Fields } = steps[stepIndex]!;
   const isLastStep = stepIndex === steps.length - 1;
@@ -69,7 +71,8 @@ function OnboardingSteps({ initialDraft }: { initialDraft: InitialDraft<'profile
             isLoading={saveMutation.isPending}
             onPress={submitStep}
           />
-          {stepIndex > 0 && (
+          {/* Above the keyboard, it would cover the suggested diagnoses. */}
+          {stepIndex > 0 && !isKeyboardVisible && (
             <Button label={t('common:back')} variant="plain" onPress={showPreviousStep} />
           )}
         </>

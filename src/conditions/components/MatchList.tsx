@@ -6,9 +6,9 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { ListCard } from '@/components/Card';
 import { Column } from '@/components/Layout';
-import { ListRow } from '@/components/ListRow';
-import { joinDetails } from '@/i18n/format';
 import { spacing } from '@/theme/tokens';
+
+import { MatchRow } from './MatchRow';
 
 const INITIAL_MATCH_COUNT = 4;
 
@@ -33,10 +33,9 @@ export function MatchList({ matches, onSelect }: MatchListProps) {
       </AppText>
       <ListCard>
         {visibleMatches.map((match) => (
-          <ListRow
+          <MatchRow
             key={`${match.code} ${match.label}`}
-            title={match.label}
-            subtitle={joinDetails(match.title !== match.label && match.title, match.code)}
+            match={match}
             onPress={() => onSelect(match)}
           />
         ))}

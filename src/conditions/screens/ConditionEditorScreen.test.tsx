@@ -36,11 +36,17 @@ async function saveCondition() {
 describe('a new condition', () => {
   beforeEach(() => renderApp(device, '/conditions/new'));
 
-  it('shows the official title and code under the everyday label', async () => {
+  it('shows the everyday label, then the code and official title', async () => {
     await fillField('Condition', 'hypertension');
 
-    expect(await screen.findByText('High blood pressure')).toBeVisible();
-    expect(screen.getByText('Essential (primary) hypertension · I10')).toBeVisible();
+    const name = 'High blood pressure I10 Essential (primary) hypertension';
+    expect(await screen.findByRole('button', { name })).toBeVisible();
+  });
+
+  it('shows a tumour type without the title of its site code', async () => {
+    await fillField('Condition', 'meningioma');
+
+    expect(await screen.findByRole('button', { name: 'Meningioma D32.9' })).toBeVisible();
   });
 
   it('saves the chosen match with its code, date and notes', async () => {

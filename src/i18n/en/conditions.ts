@@ -35,8 +35,8 @@ export const conditions = {
     ownWords: 'In your own words',
   },
   search: {
-    matchCount_one: '1 match',
-    matchCount_other: '{{count}} matches',
+    matchCount_one: '1 match. Tap it to choose it.',
+    matchCount_other: '{{count}} matches. Tap one to choose it.',
     showAll: 'Show all {{count}} matches',
     noMatches: 'We found nothing by that name. Try fewer words, or keep what you typed.',
     offline: 'Suggestions will come back when you are online. You can still keep what you typed.',

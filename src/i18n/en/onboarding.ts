@@ -18,7 +18,7 @@ export const onboarding = {
   },
   diagnosis: {
     title: 'Your diagnosis',
-    subtitle: 'Search for it, or use your own words. Leave it empty if you are not sure yet.',
+    subtitle: 'Leave it empty if you are not sure yet.',
     dateLabel: 'Date of diagnosis',
   },
   trackers: {
