@@ -5,8 +5,8 @@ import type { ConditionMatch } from '@/api/generated/types.gen';
 import { Notice } from '@/components/Notice';
 import { LoadingState } from '@/components/states';
 
-import { useConditionSearch } from '../hooks/useConditionSearch';
 import { MatchList } from './MatchList';
+import { useConditionSearch } from '../hooks/useConditionSearch';
 
 interface SuggestionsProps {
   text: string;
