@@ -16,6 +16,7 @@ from dev.environment import SERVER_DIRECTORY, SMTP_PORT_OFFSET, apply_defaults
 from dev.provisioning import check_services, delete_namespace, load_alembic_config, migrate_database
 from dev.seed import seed_database
 from dev.smtp_sink import SmtpSink
+from linnet.conditions.loading import load_conditions
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 
@@ -42,6 +43,7 @@ def run_server(
     if namespace:
         delete_namespace()
     migrate_database()
+    load_conditions()
     seed_database()
     # Exiting by exception lets the context managers stop the worker.
     signal.signal(signal.SIGTERM, lambda *_: sys.exit())

@@ -4,13 +4,11 @@ from sqlalchemy.orm import Session
 
 from dev.seed.accounts import SeedAccounts
 from dev.seed.dates import get_date
-from linnet.conditions.loading import load_conditions
 from linnet.records.conditions import ConditionContent
 from linnet.sync.server_writes import save_records
 
 
 def seed_conditions(session: Session, accounts: SeedAccounts) -> None:
-    load_conditions()
     conditions = [
         ConditionContent(
             label="Epilepsy",
