@@ -23,6 +23,8 @@ def apply_defaults(api_port: int, namespace: str | None = None) -> None:
     }
     if namespace:
         os.environ.update(storage_settings)
+        # Tests never contact Google with a developer's own credentials.
+        os.environ.pop("FITBIT_CLIENT_ID", None)
 
     defaults = storage_settings | {
         "REDIS_URL": "redis://localhost:6379/0",

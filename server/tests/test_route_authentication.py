@@ -6,6 +6,7 @@ import pytest
 from linnet.main import create_app
 
 PUBLIC_OPERATIONS = {
+    ("get", "/fitbit/callback"),
     ("get", "/health"),
     ("get", "/s/{token}"),
     ("post", "/auth/request-code"),

@@ -733,6 +733,33 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("owner_id", name=op.f("pk_file_cleanup_cursors")),
     )
     op.create_table(
+        "fitbit_connections",
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("encrypted_refresh_token", sa.Text(), nullable=False),
+        sa.Column("metrics", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column(
+            "import_state",
+            sa.Enum(
+                "importing",
+                "succeeded",
+                "failed",
+                "expired",
+                name="fitbitimportstate",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("last_imported_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["account_id"],
+            ["accounts.id"],
+            name=op.f("fk_fitbit_connections_account_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("account_id", name=op.f("pk_fitbit_connections")),
+    )
+    op.create_table(
         "medications",
         sa.Column("owner_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1310,6 +1337,7 @@ def downgrade() -> None:
     op.drop_table("profiles")
     op.drop_index(op.f("ix_medications_owner_id_revision"), table_name="medications")
     op.drop_table("medications")
+    op.drop_table("fitbit_connections")
     op.drop_table("file_cleanup_cursors")
     op.drop_index(op.f("ix_entries_owner_id_revision"), table_name="entries")
     op.drop_index(op.f("ix_entries_owner_id_recorded_at"), table_name="entries")
