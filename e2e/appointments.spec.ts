@@ -132,7 +132,7 @@ test('one form adds 100 visits, which the Diary renders as it scrolls', async ({
   for (const name of ['Tue', 'Wed', 'Thu', 'Fri'])
     await page.getByRole('checkbox', { name }).click();
   await pickDate(page, /^Until/, '2099-06-19');
-  await expect(findText(page, '100 appointments')).toBeVisible();
+  await expect(findText(page, '100 visits')).toBeVisible();
 
   await pressButton(page, 'Save');
 

@@ -3,6 +3,7 @@ import { test } from '@playwright/test';
 import {
   createPatient,
   fillField,
+  findText,
   openTab,
   pickDate,
   pressButton,
@@ -83,8 +84,10 @@ test('appointment mode', async ({ page }) => {
   await waitForAudio(page);
   await pressButton(page, /^Write the answer to: What has changed/);
   await page.keyboard.insertText('No change. There is less swelling than last time.');
+  await findText(page, '1 of 3 answered').waitFor();
   await captureScreen(page, 'visit-recording');
   await pressButton(page, 'Finish appointment');
+  await findText(page, '2 questions for next time').waitFor();
   await captureScreen(page, 'carry-forward-empty');
   await pressButton(page, 'Add a follow-up appointment');
   await fillField(page, 'What is it for?', 'Oncology review');

@@ -40,14 +40,10 @@ export function NextStep({ appointment }: { appointment: Appointment }) {
   const unansweredCount = items.filter(({ question }) => !question.answered).length;
   if (unansweredCount > 0) {
     return (
-      <Notice
-        tone="amber"
-        icon="comment-question-outline"
-        message={t('carryForward.unanswered', { count: unansweredCount })}
-        action={{
-          label: t('carryForward.title'),
-          onPress: () => router.push(`/appointments/${id}/carry-forward`),
-        }}
+      <Button
+        label={t('carryForward.open', { count: unansweredCount })}
+        icon="calendar-arrow-right"
+        onPress={() => router.push(`/appointments/${id}/carry-forward`)}
       />
     );
   }

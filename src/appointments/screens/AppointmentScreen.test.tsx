@@ -47,7 +47,7 @@ it('offers to carry forward the questions of a cancelled appointment', async () 
   await updateRecord(device.store, 'appointments', appointmentId, { status: 'cancelled' });
   await openAppointment();
 
-  await pressControl('Carry forward');
+  await pressControl('Carry 2 questions forward');
 
   expect(await screen.findByText('2 questions for next time')).toBeVisible();
 });

@@ -3,9 +3,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
-import { OptionCard } from '@/components/OptionCard';
+import { ListCard } from '@/components/Card';
+import { IconTile } from '@/components/IconTile';
 import { Column } from '@/components/Layout';
+import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
+import { OptionCard } from '@/components/OptionCard';
 import { showToast } from '@/components/overlays/toast';
 import { PageTitle } from '@/components/PageTitle';
 import { goBack, StackHeader } from '@/components/screen/headers';
@@ -13,7 +16,6 @@ import { Screen } from '@/components/screen/Screen';
 import { Section } from '@/components/Section';
 import { QueryState } from '@/components/states';
 import { formatDate, joinDetails } from '@/i18n/format';
-import { QuestionListCard } from '@/questions/components/QuestionListCard';
 import { formatAppointment } from '@/questions/links';
 import { carryQuestionsForward } from '@/questions/repository';
 import { useLocalMutation, useLocalQuery } from '@/session/localData';
@@ -60,23 +62,30 @@ export function CarryForwardScreen({ appointmentId }: { appointmentId: string })
     <Screen
       header={<StackHeader title={t('carryForward.title')} />}
       footer={
-        <>
-          {selectedTarget && count > 0 && (
-            <Button
-              label={t('carryForward.move', { count })}
-              isLoading={carryMutation.isPending}
-              onPress={() => carryQuestions(selectedTarget)}
-            />
-          )}
-          <Button label={t('carryForward.later')} variant="plain" onPress={goBack} />
-        </>
+        selectedTarget &&
+        count > 0 && (
+          <Button
+            label={t('carryForward.move', { count })}
+            isLoading={carryMutation.isPending}
+            onPress={() => carryQuestions(selectedTarget)}
+          />
+        )
       }
     >
       <QueryState query={query}>
         {({ questions, targets }) => (
           <>
             <PageTitle title={t('carryForward.heading', { count })} />
-            <QuestionListCard items={questions} omittedLink="appointment" />
+            <ListCard>
+              {questions.map(({ id, question }) => (
+                <ListRow
+                  key={id}
+                  leading={<IconTile icon="comment-question-outline" tone="amber" />}
+                  title={question.text}
+                  onPress={() => router.push(`/questions/${id}`)}
+                />
+              ))}
+            </ListCard>
             <Section title={t('carryForward.target')}>
               {targets.length === 0 ? (
                 <Notice message={t('carryForward.noTargets')} />
@@ -99,6 +108,7 @@ export function CarryForwardScreen({ appointmentId }: { appointmentId: string })
                 variant="tinted"
                 onPress={addFollowUp}
               />
+              <Button label={t('carryForward.later')} variant="plain" onPress={goBack} />
             </Section>
           </>
         )}

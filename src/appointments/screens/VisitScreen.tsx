@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { zAppointmentContent } from '@/api/generated/zod.gen';
+import { AttachmentList } from '@/attachments/components/AttachmentList';
 import { KeepAwake } from '@/attachments/components/KeepAwake';
+import { useAttachments } from '@/attachments/hooks/useAttachments';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { StackHeader } from '@/components/screen/headers';
@@ -38,9 +40,10 @@ export function VisitScreen({ appointmentId }: { appointmentId: string }) {
 }
 
 function Visit({ appointment }: { appointment: Appointment }) {
-  const { t } = useTranslation(['appointments', 'questions']);
+  const { t } = useTranslation(['appointments', 'attachments', 'questions']);
   const { id, notes } = appointment;
   const { data: items = [] } = useAppointmentQuestions(id);
+  const { data: attachments = [] } = useAttachments(id);
   const answeredCount = items.filter(({ question }) => question.answered).length;
   return (
     <>
@@ -70,6 +73,11 @@ function Visit({ appointment }: { appointment: Appointment }) {
           />
         </Card>
       </Section>
+      {attachments.length > 0 && (
+        <Section title={t('attachments:title')}>
+          <AttachmentList attachments={attachments} canEdit />
+        </Section>
+      )}
     </>
   );
 }

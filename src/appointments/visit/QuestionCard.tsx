@@ -41,7 +41,7 @@ export function QuestionCard({ item }: { item: LinkedQuestion }) {
       >
         <AnsweredIcon isAnswered={question.answered} size={34} />
         <Column gap="xs" style={styles.text}>
-          <AppText variant="section" style={styles.question}>
+          <AppText variant="section" style={!isStacked && styles.question}>
             {question.text}
           </AppText>
           {origin && <AppText color="muted">{t('from', { title: origin.title })}</AppText>}

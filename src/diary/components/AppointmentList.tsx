@@ -7,9 +7,9 @@ import { useNow } from '@/dates/useNow';
 import { formatDate } from '@/i18n/format';
 import { usePagedQuery } from '@/records/usePagedQuery';
 
-import { DiaryList } from './DiaryList';
+import { DiaryList, type TabListProps } from './DiaryList';
 
-export function AppointmentList() {
+export function AppointmentList({ header }: TabListProps) {
   const { t } = useTranslation('appointments');
   const today = toCalendarDate(useNow());
   const pages = usePagedQuery(['appointments', today], (store, limit) =>
@@ -18,6 +18,7 @@ export function AppointmentList() {
   return (
     <DiaryList
       tab="appointments"
+      header={header}
       pages={pages}
       getGroupTitle={({ isComingUp, startsAt }) =>
         isComingUp ? t('comingUp') : formatDate(startsAt, 'monthYear')

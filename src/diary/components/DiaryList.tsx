@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
 import { Column } from '@/components/Layout';
@@ -14,7 +15,12 @@ import { spacing } from '@/theme/tokens';
 
 import { DIARY_TABS, type DiaryTab, TAB_APPEARANCE } from '../tabs';
 
-interface DiaryListProps<Item> {
+export interface TabListProps {
+  /** Scrolls with the list. */
+  header: ReactNode;
+}
+
+interface DiaryListProps<Item> extends TabListProps {
   tab: DiaryTab;
   pages: PagedQuery<Item>;
   /** A link shown above the items, or below the empty state. */
@@ -25,6 +31,7 @@ interface DiaryListProps<Item> {
 
 export function DiaryList<Item extends { id: string }>({
   tab,
+  header,
   pages,
   shortcut,
   ...listProps
@@ -37,8 +44,11 @@ export function DiaryList<Item extends { id: string }>({
       items={items}
       header={
         <Column style={{ paddingTop: spacing.xs }}>
+          {header}
           <DraftNotice tables={DIARY_TABS} getMessage={(table) => t(`drafts.${table}`)} />
-          {items.length > 0 && shortcut}
+          {items.length > 0 && !!shortcut && (
+            <View style={{ marginBottom: spacing.md }}>{shortcut}</View>
+          )}
         </Column>
       }
       onEndReached={pages.loadNextPage}

@@ -9,9 +9,9 @@ import { listQuestions } from '@/questions/queries';
 import { usePagedQuery } from '@/records/usePagedQuery';
 import { usePatient } from '@/session/PatientContext';
 
-import { DiaryList } from './DiaryList';
+import { DiaryList, type TabListProps } from './DiaryList';
 
-export function QuestionList() {
+export function QuestionList({ header }: TabListProps) {
   const { t } = useTranslation('questions');
   const patient = usePatient();
   const today = toCalendarDate(useNow());
@@ -23,6 +23,7 @@ export function QuestionList() {
   return (
     <DiaryList
       tab="questions"
+      header={header}
       pages={pages}
       shortcut={patient.canWrite('questions') && <StartersLink />}
       getGroupTitle={({ group, appointment }) => {

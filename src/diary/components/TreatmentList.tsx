@@ -6,9 +6,9 @@ import { usePagedQuery } from '@/records/usePagedQuery';
 import { TreatmentRow } from '@/treatments/components/TreatmentRow';
 import { listTreatments } from '@/treatments/repository';
 
-import { DiaryList } from './DiaryList';
+import { DiaryList, type TabListProps } from './DiaryList';
 
-export function TreatmentList() {
+export function TreatmentList({ header }: TabListProps) {
   const { t } = useTranslation('treatments');
   const today = toCalendarDate(useNow());
   const pages = usePagedQuery(['treatments', today], (store, limit) =>
@@ -17,6 +17,7 @@ export function TreatmentList() {
   return (
     <DiaryList
       tab="treatments"
+      header={header}
       pages={pages}
       getGroupTitle={({ period }) => t(`periods.${period}`)}
       renderItem={(treatment) => <TreatmentRow treatment={treatment} />}

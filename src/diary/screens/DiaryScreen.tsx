@@ -10,6 +10,7 @@ import { Screen } from '@/components/screen/Screen';
 import { ScreenFrame } from '@/components/screen/ScreenFrame';
 import { SearchField } from '@/components/SearchField';
 import { SegmentedControl } from '@/components/SegmentedControl';
+import { useIsNarrowLayout } from '@/components/useIsNarrowLayout';
 import { usePatient } from '@/session/PatientContext';
 import { spacing } from '@/theme/tokens';
 
@@ -34,6 +35,8 @@ export function DiaryScreen() {
   const patient = usePatient();
   const [selectedTab, setSelectedTab] = useState<DiaryTab>('appointments');
   const [searchText, setSearchText] = useState('');
+  // Fixed tabs that wrap onto several lines would leave little room for the list.
+  const scrollsTabs = useIsNarrowLayout();
   const readableTabs = DIARY_TABS.filter(patient.canRead);
   const tab = readableTabs.includes(selectedTab) ? selectedTab : readableTabs[0];
 
@@ -52,6 +55,13 @@ export function DiaryScreen() {
 
   const List = LISTS[tab];
   const isSearching = searchText.trim() !== '';
+  const tabs = (
+    <SegmentedControl
+      options={readableTabs.map((value) => ({ value, label: t(`tables.${value}`) }))}
+      value={tab}
+      onChange={setSelectedTab}
+    />
+  );
   return (
     <ScreenFrame
       header={
@@ -79,18 +89,12 @@ export function DiaryScreen() {
           maxLength={MAX_SEARCH_LENGTH}
           onChangeText={setSearchText}
         />
-        {!isSearching && (
-          <SegmentedControl
-            options={readableTabs.map((value) => ({ value, label: t(`tables.${value}`) }))}
-            value={tab}
-            onChange={setSelectedTab}
-          />
-        )}
+        {!isSearching && !scrollsTabs && tabs}
       </Column>
       {isSearching ? (
         <SearchResults key={patient.id} searchText={searchText} />
       ) : (
-        <List key={patient.id} />
+        <List key={patient.id} header={scrollsTabs && tabs} />
       )}
     </ScreenFrame>
   );

@@ -42,10 +42,8 @@ export const questions = {
     hint: 'Put what matters most first, in case time runs short.',
   },
   unplanned: {
-    title: 'Your questions with no appointment',
-    notice_one: 'You have a question with no appointment.',
-    notice_other: 'You have questions with no appointment.',
-    show: 'Show',
+    title: 'Saved earlier',
+    open: 'Add a question you saved earlier',
   },
   starters: {
     title: 'Choose questions',

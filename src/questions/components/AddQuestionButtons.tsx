@@ -2,9 +2,8 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/Button';
+import { Button, type ButtonProps } from '@/components/Button';
 import { WrapRow } from '@/components/Layout';
-import { Notice } from '@/components/Notice';
 
 import { useUnplannedQuestions } from '../hooks';
 import { openNewQuestion } from '../navigation';
@@ -15,36 +14,25 @@ export function AddQuestionButtons({ appointmentId }: { appointmentId: string })
   const { data: unplanned = [] } = useUnplannedQuestions();
   const openStarters = () => router.push(`/questions/starters?appointmentId=${appointmentId}`);
   return (
-    <>
+    <WrapRow>
+      <AddButton
+        label={t('newTitle')}
+        icon="plus"
+        onPress={() => openNewQuestion('appointment', appointmentId)}
+      />
+      <AddButton label={t('starters.open')} icon="lightbulb-outline" onPress={openStarters} />
       {unplanned.length > 0 && (
-        <Notice
-          tone="amber"
-          icon="comment-question-outline"
-          message={t('unplanned.notice', { count: unplanned.length })}
-          action={{ label: t('unplanned.show'), onPress: openStarters }}
-        />
+        <AddButton label={t('unplanned.open')} icon="history" onPress={openStarters} />
       )}
-      <WrapRow>
-        <View style={styles.button}>
-          <Button
-            label={t('newTitle')}
-            icon="plus"
-            variant="tinted"
-            isCompact
-            onPress={() => openNewQuestion('appointment', appointmentId)}
-          />
-        </View>
-        <View style={styles.button}>
-          <Button
-            label={t('starters.open')}
-            icon="lightbulb-outline"
-            variant="tinted"
-            isCompact
-            onPress={openStarters}
-          />
-        </View>
-      </WrapRow>
-    </>
+    </WrapRow>
+  );
+}
+
+function AddButton(props: ButtonProps) {
+  return (
+    <View style={styles.button}>
+      <Button {...props} variant="tinted" isCompact />
+    </View>
   );
 }
 

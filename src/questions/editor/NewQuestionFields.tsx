@@ -37,9 +37,9 @@ export function NewQuestionFields({ form, recordId }: { form: QuestionForm; reco
     <>
       <FormCard>
         <TextField control={form.control} name="text" label={t('fields.text')} multiline />
+        <RecordingControl parentType="question" parentId={recordId} label={t('speak')} />
         <AppointmentField form={form} isNew />
       </FormCard>
-      <RecordingControl parentType="question" parentId={recordId} label={t('speak')} />
       {/* The attachment bar would show the running recording a second time. */}
       {!isRecording && (
         <RecordAttachments parentType="question" parentId={recordId} canEdit isDraft />

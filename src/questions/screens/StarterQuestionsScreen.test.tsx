@@ -51,7 +51,7 @@ it('does not offer a question that the appointment already has', async () => {
 it('assigns an unplanned question to the appointment', async () => {
   await createRecord(device.store, 'questions', buildQuestion({ text: 'Can I swim?' }));
   await openAppointment();
-  await pressControl('Show');
+  await pressControl('Add a question you saved earlier');
   await pressControl('Can I swim?', 'checkbox');
 
   await pressControl('Add 1 question');
