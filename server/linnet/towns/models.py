@@ -14,6 +14,7 @@ class Town(Base):
             postgresql_using="gin",
             postgresql_ops={"search_name": "gin_trgm_ops"},
         ),
+        Index(None, "alternative_names", postgresql_using="gin", postgresql_where=text("is_city")),
         Index(None, "country_code", postgresql_where=text("is_city")),
     )
 

@@ -46,7 +46,7 @@ def find_towns(session: Session, request: TownSearchRequest) -> list[TownMatch]:
         select(Town.id).where(Town.is_city, Town.alternative_names.contains([name])),
     )
     return _select_towns(
-        session, Town.id.in_(matching_ids), Town.population.desc(), request.country
+        session, Town.id.in_(matching_ids), (Town.search_name == name).desc(), request.country
     ) or _select_towns(
         session,
         Town.search_name.bool_op("%")(name),
@@ -58,7 +58,7 @@ def find_towns(session: Session, request: TownSearchRequest) -> list[TownMatch]:
 def _select_towns(
     session: Session,
     condition: ColumnElement[bool],
-    order: ColumnElement[int],
+    order: ColumnElement[bool] | ColumnElement[float],
     home_country: str | None,
 ) -> list[TownMatch]:
     towns = (
