@@ -44,8 +44,8 @@ class ParsedKeyword:
     words: list[str]
 
 
-def list_synonyms(word: str) -> tuple[str, ...]:
-    return _SYNONYMS_BY_WORD.get(word, ())
+def list_synonyms(word: str) -> list[str]:
+    return [synonym for synonym in _SYNONYMS_BY_WORD.get(word, ()) if synonym != word]
 
 
 def parse_keyword(keyword: str) -> ParsedKeyword:

@@ -41,19 +41,30 @@ class Trial(Base):
     minimum_kps: Mapped[str | None]
     maximum_ecog: Mapped[str | None]
     prior_bevacizumab: Mapped[str | None]
-    # The words of the titles, conditions and treatments.
-    topic_vector: Mapped[str] = mapped_column(TSVECTOR, deferred=True)
 
 
 class TrialDocument(Base):
     __tablename__ = "trial_documents"
-    __table_args__ = (Index(None, "text_vector", postgresql_using="gin"),)
 
     trial_id: Mapped[TrialKey]
     # A serialised TrialContent.
     content: Mapped[dict[str, JsonValue]] = mapped_column(JSONB)
-    # The words of Trial.topic_vector and of the summary.
-    text_vector: Mapped[str] = mapped_column(TSVECTOR, deferred=True)
+
+
+class TrialWords(Base):
+    """Separate from Trial, whose rows every search scans."""
+
+    __tablename__ = "trial_words"
+    # A pending list would leave the index slow from each import until the next vacuum.
+    __table_args__ = (
+        Index(None, "text_vector", postgresql_using="gin", postgresql_with={"fastupdate": "off"}),
+    )
+
+    trial_id: Mapped[TrialKey]
+    # The words of the titles, conditions and treatments.
+    topic_vector: Mapped[str] = mapped_column(TSVECTOR)
+    # The words of topic_vector and of the summary.
+    text_vector: Mapped[str] = mapped_column(TSVECTOR)
 
 
 class TrialLocation(Base):

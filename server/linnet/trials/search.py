@@ -1,13 +1,13 @@
 from collections import Counter
 from collections.abc import Sequence
 
-from sqlalchemy import Select, func, select
+from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.orm import Session
 
 from linnet.trials.comparison import compare_age, compare_requirement
 from linnet.trials.eligibility.requirements import RequirementKind
-from linnet.trials.keywords import parse_keyword
+from linnet.trials.keywords import ParsedKeyword, parse_keyword
 from linnet.trials.models import Trial, TrialLocation, TrialSource
 from linnet.trials.schemas import (
     ComparisonOutcome,
@@ -21,10 +21,12 @@ from linnet.trials.schemas import (
 )
 from linnet.trials.search_query import build_location_distance_km, build_search_query
 
+NEARBY_RADIUS_KM = 400
+
 
 def find_trials(session: Session, request: TrialSearchRequest) -> TrialSearchResponse:
     keyword = parse_keyword(request.keyword or "")
-    trial_ids, total_count = _fetch_page(session, build_search_query(request, keyword), request)
+    trial_ids, total_count = _find_page(session, request, keyword)
     end_offset = request.offset + len(trial_ids)
     trials = session.scalars(select(Trial).where(Trial.id.in_(trial_ids)))
     ordered_trials = sorted(trials, key=lambda trial: trial_ids.index(trial.id))
@@ -46,17 +48,27 @@ def build_overviews(
     return [_build_overview(trial, participant, nearest_sites.get(trial.id)) for trial in trials]
 
 
-def _fetch_page(
-    session: Session, query: Select[str], request: TrialSearchRequest
+def _find_page(
+    session: Session, request: TrialSearchRequest, keyword: ParsedKeyword
 ) -> tuple[list[str], int]:
     """Return the page's trial ids, and the number of matches on all pages."""
-    page_query = query.add_columns(func.count().over()).offset(request.offset).limit(request.limit)
-    rows = session.execute(page_query).all()
+    if request.origin and request.sort == "distance" and request.radius_km is None:
+        # If nearby trials fill the page, the distances to all other sites are not needed.
+        nearby_request = request.model_copy(update={"radius_km": NEARBY_RADIUS_KM})
+        trial_ids, _ = _find_page(session, nearby_request, keyword)
+        if len(trial_ids) == request.limit:
+            return trial_ids, _count_matches(session, request, keyword)
+
+    query = build_search_query(request, keyword).add_columns(func.count().over())
+    rows = session.execute(query.offset(request.offset).limit(request.limit)).all()
     if rows:
         return [row[0] for row in rows], rows[0][1]
-    if request.offset == 0:
-        return [], 0
-    return [], session.scalars(select(func.count()).select_from(query.subquery())).one()
+    return [], _count_matches(session, request, keyword) if request.offset else 0
+
+
+def _count_matches(session: Session, request: TrialSearchRequest, keyword: ParsedKeyword) -> int:
+    matches = build_search_query(request, keyword).order_by(None).subquery()
+    return session.scalars(select(func.count()).select_from(matches)).one()
 
 
 def _find_nearest_sites(

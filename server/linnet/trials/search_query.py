@@ -11,7 +11,7 @@ from linnet.towns.distance import KM_PER_DEGREE_OF_LATITUDE, build_distance_km
 from linnet.trials.comparison import list_possible_ages, list_values_with_outcome
 from linnet.trials.eligibility.requirements import RequirementKind
 from linnet.trials.keywords import ParsedKeyword, list_synonyms
-from linnet.trials.models import TEXT_SEARCH_CONFIGURATION, Trial, TrialDocument, TrialLocation
+from linnet.trials.models import TEXT_SEARCH_CONFIGURATION, Trial, TrialLocation, TrialWords
 from linnet.trials.schemas import (
     OPEN_STATUSES,
     ComparisonOutcome,
@@ -28,6 +28,8 @@ MIN_PREFIX_LENGTH = 5
 def build_search_query(request: TrialSearchRequest, keyword: ParsedKeyword) -> Select[str]:
     """Select the ids of all matching trials, in order."""
     query = select(Trial.id).where(*_generate_filters(request, keyword))
+    if keyword.words:
+        query = query.join(TrialWords).where(_match_words(keyword.words))
     if request.origin and (request.radius_km or request.sort == "distance"):
         distances = _select_distances(request.origin, request)
         query = query.join(
@@ -62,19 +64,19 @@ def _generate_filters(
             Trial.families_with_broader.overlap(keyword.families),
             Trial.families.overlap(sorted(list_broader_families(keyword.families))),
         )
-    if keyword.words:
-        text_query = _build_text_query(keyword.words)
-        has_words = TrialDocument.text_vector.bool_op("@@")(text_query)
-        # A query of only stop words, such as "that has", is empty and would match nothing.
-        is_empty = func.numnode(text_query) == 0
-        yield or_(is_empty, Trial.id.in_(select(TrialDocument.trial_id).where(has_words)))
+
+
+def _match_words(words: list[str]) -> ColumnElement[bool]:
+    text_query = _build_text_query(words)
+    # A query of only stop words, such as "that has", is empty and would match nothing.
+    return or_(func.numnode(text_query) == 0, TrialWords.text_vector.bool_op("@@")(text_query))
 
 
 def _build_text_query(words: list[str]) -> ColumnElement[str]:
     """words hold only letters and digits, so none is a tsquery operator."""
     groups = [[word, *list_synonyms(word)] for word in words]
     if len(words[-1]) >= MIN_PREFIX_LENGTH:
-        groups[-1].append(f"{words[-1]}:*")
+        groups[-1][0] += ":*"
     expression = " & ".join(f"({' | '.join(group)})" for group in groups)
     return func.to_tsquery(TEXT_SEARCH_CONFIGURATION, expression)
 
@@ -100,7 +102,7 @@ def _order_by_fit(
     if mismatches := _list_outcome_conditions(ComparisonOutcome.MISMATCH, details):
         query = query.order_by(_count_true(mismatches))
     if keyword.words:
-        is_topic = Trial.topic_vector.bool_op("@@")(_build_text_query(keyword.words))
+        is_topic = TrialWords.topic_vector.bool_op("@@")(_build_text_query(keyword.words))
         query = query.order_by(is_topic.desc())
     if keyword.families:
         close_families = sorted(list_broader_families(keyword.families) - {ROOT_FAMILY})

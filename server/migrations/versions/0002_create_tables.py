@@ -138,6 +138,14 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_towns")),
     )
     op.create_index(
+        op.f("ix_towns_alternative_names"),
+        "towns",
+        ["alternative_names"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_where=sa.text("is_city"),
+    )
+    op.create_index(
         op.f("ix_towns_country_code"),
         "towns",
         ["country_code"],
@@ -192,7 +200,6 @@ def upgrade() -> None:
         sa.Column("minimum_kps", sa.Text(), nullable=True),
         sa.Column("maximum_ecog", sa.Text(), nullable=True),
         sa.Column("prior_bevacizumab", sa.Text(), nullable=True),
-        sa.Column("topic_vector", postgresql.TSVECTOR(), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_trials")),
     )
     op.create_index(op.f("ix_trials_status"), "trials", ["status"], unique=False)
@@ -1194,7 +1201,6 @@ def upgrade() -> None:
         "trial_documents",
         sa.Column("trial_id", sa.Text(), nullable=False),
         sa.Column("content", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
-        sa.Column("text_vector", postgresql.TSVECTOR(), nullable=False),
         sa.ForeignKeyConstraint(
             ["trial_id"],
             ["trials.id"],
@@ -1202,13 +1208,6 @@ def upgrade() -> None:
             ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("trial_id", name=op.f("pk_trial_documents")),
-    )
-    op.create_index(
-        op.f("ix_trial_documents_text_vector"),
-        "trial_documents",
-        ["text_vector"],
-        unique=False,
-        postgresql_using="gin",
     )
     op.create_table(
         "trial_locations",
@@ -1233,6 +1232,24 @@ def upgrade() -> None:
         ["is_open", "latitude"],
         unique=False,
         postgresql_include=["longitude", "trial_id"],
+    )
+    op.create_table(
+        "trial_words",
+        sa.Column("trial_id", sa.Text(), nullable=False),
+        sa.Column("topic_vector", postgresql.TSVECTOR(), nullable=False),
+        sa.Column("text_vector", postgresql.TSVECTOR(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["trial_id"], ["trials.id"], name=op.f("fk_trial_words_trial_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("trial_id", name=op.f("pk_trial_words")),
+    )
+    op.create_index(
+        op.f("ix_trial_words_text_vector"),
+        "trial_words",
+        ["text_vector"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
     )
     op.create_table(
         "wearable_samples",
@@ -1311,14 +1328,18 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_wearable_samples_owner_id_date"), table_name="wearable_samples")
     op.drop_table("wearable_samples")
     op.drop_index(
+        op.f("ix_trial_words_text_vector"),
+        table_name="trial_words",
+        postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
+    )
+    op.drop_table("trial_words")
+    op.drop_index(
         op.f("ix_trial_locations_is_open_latitude"),
         table_name="trial_locations",
         postgresql_include=["longitude", "trial_id"],
     )
     op.drop_table("trial_locations")
-    op.drop_index(
-        op.f("ix_trial_documents_text_vector"), table_name="trial_documents", postgresql_using="gin"
-    )
     op.drop_table("trial_documents")
     op.drop_index(op.f("ix_treatments_owner_id_revision"), table_name="treatments")
     op.drop_table("treatments")
@@ -1372,6 +1393,12 @@ def downgrade() -> None:
     )
     op.drop_index(
         op.f("ix_towns_country_code"), table_name="towns", postgresql_where=sa.text("is_city")
+    )
+    op.drop_index(
+        op.f("ix_towns_alternative_names"),
+        table_name="towns",
+        postgresql_using="gin",
+        postgresql_where=sa.text("is_city"),
     )
     op.drop_table("towns")
     op.drop_table("sign_in_codes")

@@ -160,6 +160,19 @@ def test_distance_order_puts_trials_without_sites_last(load_studies, search_ids)
     assert search_ids(sort="distance", **LEEDS) == ["NEAR", "FAR", "ABSENT"]
 
 
+def test_distance_order_continues_past_the_nearby_trials(load_studies, search_trials):
+    towns = ["Boston", "London", "Sheffield"]
+    load_studies(*(build_study(town.upper(), sites=[build_site(town)]) for town in towns))
+
+    pages = [search_trials(sort="distance", offset=offset, limit=1, **LEEDS) for offset in range(3)]
+
+    assert [(page["items"][0]["trialId"], page["totalCount"]) for page in pages] == [
+        ("SHEFFIELD", 3),
+        ("LONDON", 3),
+        ("BOSTON", 3),
+    ]
+
+
 def test_pages_cover_every_trial_once(load_studies, search_ids):
     load_studies(*(build_study(trial_id) for trial_id in "EDCBA"))
 

@@ -38,6 +38,7 @@ _BULLET = re.compile(r"^[ \t]*\* ", re.MULTILINE)
 class TrialRows:
     trial: Row
     document: Row
+    words: Row
     locations: list[Row]
 
 
@@ -64,16 +65,19 @@ def convert_study(protocol: Protocol, source_name: str) -> TrialRows:
         "countries": [country for country, _ in country_counts.most_common()],
         "families": sorted(families),
         "families_with_broader": sorted(families | list_broader_families(families)),
-        "topic_text": topic_text,
         **{kind.value: None for kind in RequirementKind},
         **{requirement.kind.value: requirement.value for requirement in content.requirements},
     }
     document: Row = {
         "trial_id": trial_id,
         "content": content.model_dump(mode="json", exclude_defaults=True),
+    }
+    words: Row = {
+        "trial_id": trial_id,
+        "topic_text": topic_text,
         "full_text": f"{topic_text} {normalise_medical_text(content.summary)}",
     }
-    return TrialRows(trial, document, _build_locations(trial_id, status, sites))
+    return TrialRows(trial, document, words, _build_locations(trial_id, status, sites))
 
 
 def _convert_status(registry_status: str) -> TrialStatus:

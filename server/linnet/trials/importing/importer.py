@@ -16,6 +16,7 @@ from linnet.trials.models import (
     TrialDocument,
     TrialLocation,
     TrialSource,
+    TrialWords,
 )
 from linnet.trials.schemas import TRIAL_ID_PATTERN, TrialStatus
 
@@ -75,7 +76,7 @@ def import_studies(
         _unlist_trials_except(session, [*report.imported_ids, *report.skip_reasons])
     _record_source(session, source_name)
     # Until autovacuum runs, searches would be planned for the tables' previous size.
-    for model in (Trial, TrialDocument, TrialLocation):
+    for model in (Trial, TrialWords, TrialLocation):
         session.execute(text(f"ANALYZE {model.__tablename__}"))
     return report
 
@@ -90,15 +91,15 @@ def _read_id(study: object) -> str | None:
 def _replace_trials(session: Session, batch: dict[str, TrialRows]) -> None:
     connection = session.connection()
     connection.execute(delete(Trial).where(Trial.id.in_(batch)))
+    connection.execute(insert(Trial), [rows.trial for rows in batch.values()])
+    connection.execute(insert(TrialDocument), [rows.document for rows in batch.values()])
     topic_vector = func.to_tsvector(TEXT_SEARCH_CONFIGURATION, bindparam("topic_text"))
-    connection.execute(
-        insert(Trial).values(topic_vector=func.strip(topic_vector)),
-        [rows.trial for rows in batch.values()],
-    )
     text_vector = func.to_tsvector(TEXT_SEARCH_CONFIGURATION, bindparam("full_text"))
     connection.execute(
-        insert(TrialDocument).values(text_vector=func.strip(text_vector)),
-        [rows.document for rows in batch.values()],
+        insert(TrialWords).values(
+            topic_vector=func.strip(topic_vector), text_vector=func.strip(text_vector)
+        ),
+        [rows.words for rows in batch.values()],
     )
     if locations := [location for rows in batch.values() for location in rows.locations]:
         connection.execute(insert(TrialLocation), locations)
