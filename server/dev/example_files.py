@@ -8,7 +8,7 @@ from collections.abc import Callable, Sequence
 import av
 
 _SAMPLE_RATE = 8_000
-_CODEC_BY_CONTAINER = {"mp4": "aac", "webm": "libopus"}
+_CODEC_BY_CONTAINER = {"adts": "aac", "mp4": "aac", "webm": "libopus"}
 _NOTE_FREQUENCIES_HZ = (262, 330, 392, 330)
 
 
@@ -51,7 +51,7 @@ def build_jpeg(width: int, height: int, get_brightness: Callable[[float, float],
 
 
 def build_audio(duration_sec: int, container_format: str = "mp4") -> bytes:
-    """Return one soft note a second, as AAC in "mp4" or Opus in "webm"."""
+    """Return one soft note a second, as AAC in "adts" or "mp4", or as Opus in "webm"."""
     notes = [_synthesise_note(frequency_hz) for frequency_hz in _NOTE_FREQUENCIES_HZ]
     output = io.BytesIO()
     with av.open(output, "w", format=container_format) as container:

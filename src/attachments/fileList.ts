@@ -1,15 +1,9 @@
-import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
-import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import { and, desc, eq, sql } from 'drizzle-orm';
 
 import type { AttachmentKind } from '@/api/generated/types.gen';
-import { appointments } from '@/db/schema/appointments';
 import { attachments } from '@/db/schema/attachments';
-import { entries } from '@/db/schema/entries';
-import { medications } from '@/db/schema/medications';
-import { questions } from '@/db/schema/questions';
-import { trackers } from '@/db/schema/trackers';
-import { treatments } from '@/db/schema/treatments';
 import type { Store } from '@/db/store';
+import { selectParentTitle } from '@/records/parentTitle';
 
 import type { Attachment } from './repository';
 
@@ -26,17 +20,10 @@ export function listFiles(
   kind: AttachmentKind | null,
   limit: number,
 ): Promise<FileItem[]> {
-  const parentTitle = sql<string | null>`coalesce(${appointments.title}, ${treatments.title},
-    ${medications.name}, ${questions.text}, ${trackers.name})`;
+  const parentTitle = selectParentTitle(attachments);
   return db
     .select({ id: attachments.id, attachment: attachments, parentTitle })
     .from(attachments)
-    .leftJoin(appointments, matchId(appointments, attachments.parentId))
-    .leftJoin(treatments, matchId(treatments, attachments.parentId))
-    .leftJoin(medications, matchId(medications, attachments.parentId))
-    .leftJoin(questions, matchId(questions, attachments.parentId))
-    .leftJoin(entries, matchId(entries, attachments.parentId))
-    .leftJoin(trackers, matchId(trackers, entries.trackerId))
     .where(
       and(
         eq(attachments.ownerId, ownerId),
@@ -46,8 +33,4 @@ export function listFiles(
     )
     .orderBy(desc(attachments.createdAt))
     .limit(limit);
-}
-
-function matchId(table: Record<'ownerId' | 'id', SQLiteColumn>, id: SQLiteColumn): SQL | undefined {
-  return and(eq(table.ownerId, attachments.ownerId), eq(table.id, id));
 }

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { ApiError } from '@/api/errors';
 import { createTreatmentFixture, type TreatmentFixture } from '@test/attachments';
@@ -61,7 +61,7 @@ describe('an attachment', () => {
 
   it('can be renamed', async () => {
     await pressControl('Options for Letter');
-    await pressControl('Rename');
+    await fireEventAsync.press(screen.getByRole('button', { name: 'Rename' }));
     await fillField('File name', ' Scan report ');
 
     await pressControl('Save name');
@@ -83,7 +83,7 @@ describe('an attachment', () => {
 
   it('is deleted after confirmation', async () => {
     await pressControl('Options for Letter');
-    await pressControl('Delete file');
+    await fireEventAsync.press(screen.getByRole('button', { name: 'Delete file' }));
 
     await pressControl('Delete');
 
