@@ -6,11 +6,12 @@ import { type DoseState, getDoseState, listDoses } from './doses';
 import cases from '../../server/tests/medications/dose_cases.json';
 
 describe.each(cases)('the case shared with the server: $name', (sharedCase) => {
-  const { phases, asNeeded = false, stoppedAt, createdAt } = sharedCase;
+  const { phases, asNeeded = false, stoppedAt, createdAt, untrackedDoses } = sharedCase;
   const [firstDate, lastDate] = sharedCase.range as [string, string];
   const medication = buildStoredMedication({
     phases: phases.map(buildPhase),
     asNeeded,
+    untrackedDoses,
     active: !stoppedAt,
     stoppedAt: stoppedAt ? Date.parse(stoppedAt) : null,
     createdAt: createdAt ? Date.parse(createdAt) : 0,

@@ -34,7 +34,7 @@ export interface Dose extends Omit<ScheduledDose, 'time'> {
   log: DoseLog | null;
 }
 
-/** untracked: overdue, but scheduled before the medication was entered. */
+/** untracked: overdue, but entered only after its time. */
 export type DoseState = DoseStatus | 'unconfirmed' | 'upcoming' | 'due' | 'missed' | 'untracked';
 
 /** Returns the scheduled and the recorded doses of date, in time order. */
@@ -82,7 +82,10 @@ export function getDoseState(dose: Dose, now: number): DoseState {
   if (!dose.isConfirmed) return 'unconfirmed';
   if (now < dose.scheduledAt - DUE_BEFORE_MS) return 'upcoming';
   if (!isOverdue(dose, now)) return 'due';
-  return dose.scheduledAt < dose.medication.createdAt ? 'untracked' : 'missed';
+  const { createdAt, untrackedDoses } = dose.medication;
+  const isUntracked =
+    dose.scheduledAt < createdAt || untrackedDoses?.includes(`${dose.date}T${dose.time}`);
+  return isUntracked ? 'untracked' : 'missed';
 }
 
 export function isOverdue(dose: Dose, now: number): boolean {

@@ -27,7 +27,7 @@ class ScheduledDose:
 @dataclass(frozen=True, slots=True)
 class DoseCounts:
     # Includes doses that are in no other count: not yet overdue, in an unconfirmed cycle, or from
-    # before the medication was entered.
+    # before they were entered.
     scheduled: int
     taken: int
     skipped: int
@@ -82,10 +82,19 @@ def count_doses(
         taken=sum(log.status is DoseStatus.TAKEN for log in scheduled_logs),
         skipped=sum(log.status is DoseStatus.SKIPPED for log in scheduled_logs),
         not_recorded=sum(
-            dose.is_confirmed and medication.created_at <= dose.scheduled_at <= missed_until
+            dose.scheduled_at <= missed_until and _is_tracked(medication, dose)
             for dose in _list_unrecorded_doses(doses, own_logs)
         ),
         taken_as_needed=len(own_logs) - len(scheduled_logs),
+    )
+
+
+def _is_tracked(medication: Medication, dose: ScheduledDose) -> bool:
+    date_time = f"{dose.scheduled_date}T{dose.scheduled_time}"
+    return (
+        dose.is_confirmed
+        and dose.scheduled_at >= medication.created_at
+        and date_time not in (medication.untracked_doses or [])
     )
 
 

@@ -3,7 +3,7 @@ from itertools import pairwise
 from typing import Annotated, Self
 
 from pydantic import Field, JsonValue, model_validator
-from sqlalchemy import BigInteger
+from sqlalchemy import ARRAY, BigInteger, Text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -18,6 +18,8 @@ from linnet.schemas import (
 )
 
 IsoWeekday = Annotated[int, Field(ge=1, le=7)]
+# YYYY-MM-DDTHH:mm, in no particular time zone.
+WallClockDateTime = Annotated[str, Field(pattern=r"^[0-9-]{10}T[0-9:]{5}$")]
 
 
 class MedicationCycle(ApiModel):
@@ -60,6 +62,8 @@ class MedicationContent(ApiModel):
     active: bool
     # When active became false. No dose is scheduled from this instant.
     stopped_at: EpochMilliseconds | None = None
+    # Doses that an edit added to its own day after their time. They never count as missed.
+    untracked_doses: Annotated[list[WallClockDateTime], Field(max_length=2_000)] | None = None
 
     @model_validator(mode="after")
     def check_phase_order(self) -> Self:
@@ -79,3 +83,4 @@ class Medication(SyncedModel):
     instructions: Mapped[str | None]
     active: Mapped[bool]
     stopped_at: Mapped[int | None] = mapped_column(BigInteger)
+    untracked_doses: Mapped[list[str] | None] = mapped_column(ARRAY(Text))

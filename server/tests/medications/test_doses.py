@@ -39,6 +39,7 @@ def build_medication(case):
         as_needed=case.get("asNeeded", False),
         active="stoppedAt" not in case,
         stopped_at=parse_instant(case["stoppedAt"]) if "stoppedAt" in case else None,
+        untracked_doses=case.get("untrackedDoses"),
         created_at=parse_instant(case["createdAt"]) if "createdAt" in case else 0,
     )
 

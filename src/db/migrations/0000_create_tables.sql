@@ -197,6 +197,7 @@ CREATE TABLE `medications` (
 	`instructions` text,
 	`active` integer NOT NULL,
 	`stoppedAt` integer,
+	`untrackedDoses` text,
 	PRIMARY KEY(`ownerId`, `id`)
 );
 --> statement-breakpoint

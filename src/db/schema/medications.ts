@@ -18,6 +18,7 @@ export const medications = sqliteTable(
     instructions: text(),
     active: integer({ mode: 'boolean' }).notNull(),
     stoppedAt: integer(),
+    untrackedDoses: text({ mode: 'json' }).$type<string[]>(),
   },
   (table) => [
     ...createSyncIndexes('medications', table),

@@ -10,7 +10,12 @@ import { countDoseDates, joinPhases, keepPhasesFrom } from '../phases';
 import { buildPhases } from './buildPhases';
 import type { ScheduleValues } from './formValues';
 import { planSchema } from './plan';
-import { getEarliestEffectiveDate, listKeptPhases, needsEffectiveDate } from './scheduleChange';
+import {
+  getEarliestEffectiveDate,
+  listKeptPhases,
+  listUntrackedDoses,
+  needsEffectiveDate,
+} from './scheduleChange';
 
 type Schedule = Omit<MedicationContent, 'name' | 'instructions'>;
 
@@ -66,5 +71,6 @@ function applyPlan(
     return addIssue(['plan', 'kind'], t('medications:editor.errors.scheduleTooLong'));
   }
   const asNeeded = phases.every((phase) => phase.schedule.length === 0);
-  return { phases, asNeeded, active: true, stoppedAt: null };
+  const untrackedDoses = original && listUntrackedDoses(original.medication, phases);
+  return { phases, asNeeded, active: true, stoppedAt: null, untrackedDoses };
 }

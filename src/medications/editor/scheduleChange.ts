@@ -1,9 +1,10 @@
 import { dequal } from 'dequal';
 
-import type { MedicationPhase } from '@/api/generated/types.gen';
-import { type CalendarDate, toCalendarDate } from '@/dates/calendar';
+import type { MedicationContent, MedicationPhase } from '@/api/generated/types.gen';
+import { type CalendarDate, getToday, toCalendarDate } from '@/dates/calendar';
 
 import { keepPhasesBefore, keepPhasesFrom } from '../phases';
+import { listScheduledDoses } from '../schedule';
 import { buildPhases } from './buildPhases';
 import type { OriginalSchedule, PlanValues, ScheduleValues } from './formValues';
 import { planSchema } from './plan';
@@ -34,6 +35,17 @@ export function listKeptPhases(
   // Restarting clears stoppedAt, so the doses that it cancelled on its own day must not return.
   const takenPhases = stoppedAt ? keepPhasesBefore(phases, toCalendarDate(stoppedAt)) : phases;
   return keepPhasesBefore(takenPhases, effectiveDate);
+}
+
+/** Extends untrackedDoses with the times that phases adds to today after they have passed. */
+export function listUntrackedDoses(stored: MedicationContent, phases: MedicationPhase[]): string[] {
+  const today = getToday();
+  const storedTimes = listScheduledDoses(stored, today).map(({ time }) => time);
+  const edited = { ...stored, phases, active: true, asNeeded: false };
+  const addedDoses = listScheduledDoses(edited, today).filter(
+    ({ time, scheduledAt }) => scheduledAt < Date.now() && !storedTimes.includes(time),
+  );
+  return [...(stored.untrackedDoses ?? []), ...addedDoses.map(({ time }) => `${today}T${time}`)];
 }
 
 /** Whether the stored phases hold a later change that the form's fields cannot show. */

@@ -13,6 +13,8 @@ import {
   type TestDevice,
 } from '@test/renderApp';
 
+import { getDoseState } from '../doses';
+
 let device: TestDevice;
 
 async function saveForm() {
@@ -185,6 +187,16 @@ describe('4 mg a day since 15 March, edited on the 20th', () => {
       ...repeatDose('4 mg', 5),
       '2 mg',
     ]);
+  });
+
+  it('does not call a time that it adds to this morning missed', async () => {
+    await pickDate('Add a time', '03:00');
+    await pressControl('Today', 'radio');
+
+    await saveForm();
+
+    const [dose] = await loadDoses(device.store, '2027-03-20', '2027-03-20');
+    expect(getDoseState(dose!, Date.now())).toBe('untracked');
   });
 
   it('keeps an unrecorded dose from before the change', async () => {
