@@ -5,6 +5,7 @@ import { createThemedStyles } from '@/theme/useTheme';
 
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
+import { useIsNarrowLayout } from './useIsNarrowLayout';
 
 export interface Option<Value> {
   value: Value;
@@ -23,6 +24,7 @@ export function SegmentedControl<Value>({
   onChange,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
+  const isNarrow = useIsNarrowLayout();
   return (
     <View role="tablist" style={styles.track}>
       {options.map((option) => {
@@ -35,7 +37,13 @@ export function SegmentedControl<Value>({
             onPress={() => onChange(option.value)}
             style={styles.touchTarget}
           >
-            <View style={[styles.segment, isSelected && styles.selected]}>
+            <View
+              style={[
+                styles.segment,
+                isNarrow && styles.wrappingSegment,
+                isSelected && styles.selected,
+              ]}
+            >
               <AppText variant="badge" color={isSelected ? 'accent' : 'text'}>
                 {option.label}
               </AppText>
@@ -55,7 +63,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.sheet,
     backgroundColor: colors.track,
   },
-  touchTarget: { flexGrow: 1, minHeight: sizes.touchTarget, paddingVertical: spacing.xs },
+  touchTarget: {
+    flexGrow: 1,
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    paddingVertical: spacing.xs,
+  },
   segment: {
     flexGrow: 1,
     alignItems: 'center',
@@ -63,5 +76,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: 2,
     borderRadius: radii.sheet,
   },
+  wrappingSegment: { paddingHorizontal: spacing.md },
   selected: { backgroundColor: colors.card },
 }));

@@ -4,6 +4,7 @@ import { create } from 'zustand';
 import { t } from '@/i18n';
 
 import type { ButtonProps } from '../Button';
+import { useToast } from './toast';
 
 interface Dialog<Choice extends string> {
   title: string;
@@ -20,6 +21,8 @@ export const useDialog = create<{ dialog: OpenDialog | null }>(() => ({ dialog: 
 /** Resolves to the chosen value, or to null if the dialog is dismissed. */
 export function showDialog<Choice extends string>(dialog: Dialog<Choice>): Promise<Choice | null> {
   Keyboard.dismiss();
+  // A toast would cover the message.
+  useToast.setState({ toast: null });
   useDialog.getState().dialog?.close(null);
   return new Promise((resolve) => {
     function close(choice: string | null): void {

@@ -8,6 +8,7 @@ import { sizes, spacing } from '@/theme/tokens';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { WrapRow } from '../Layout';
+import { useIsNarrowLayout } from '../useIsNarrowLayout';
 
 interface TabHeaderProps extends PropsWithChildren {
   title: string;
@@ -48,6 +49,7 @@ export function StackHeader({
   children,
 }: StackHeaderProps) {
   const { t } = useTranslation();
+  const titleVariant = useIsNarrowLayout() ? 'badge' : 'label';
   return (
     <View style={[styles.header, styles.stackHeader]}>
       <IconButton
@@ -55,7 +57,7 @@ export function StackHeader({
         label={t(dismissal)}
         onPress={onDismiss}
       />
-      <AppText role="heading" variant="label" isCentered style={styles.stackTitle}>
+      <AppText role="heading" variant={titleVariant} isCentered style={styles.stackTitle}>
         {title}
       </AppText>
       <View style={styles.buttons}>{children}</View>
@@ -73,6 +75,6 @@ const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   tabTitle: { flexGrow: 1, flexShrink: 1 },
   stackHeader: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  stackTitle: { flex: 1 },
+  stackTitle: { flex: 1, minWidth: 0 },
   buttons: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, maxWidth: '100%' },
 });
