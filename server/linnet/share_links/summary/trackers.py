@@ -1,5 +1,6 @@
 from collections import defaultdict
 from dataclasses import dataclass
+from typing import cast
 from uuid import UUID
 
 from sqlalchemy import func, select
@@ -68,7 +69,9 @@ def _aggregate_days(session: Session, scope: SummaryScope) -> defaultdict[UUID, 
         .order_by("day_index")
     )
     days_by_tracker = defaultdict(list)
-    for tracker_id, value_type, day_index, values in rows:
+    for tracker_id, value_type, day_index, stored_values in rows:
+        # The query excludes NULL values.
+        values = cast(list[float], stored_values)
         days_by_tracker[tracker_id].append(_summarise_day(value_type, day_index, values))
     return days_by_tracker
 
