@@ -60,6 +60,10 @@ test('shared diary', async ({ page }) => {
   await signIn(page, SEEDED_CARER);
   await findText(page, 'Sam’s diary').waitFor();
   await captureScreen(page, 'patient-picker');
+  await page.getByRole('radio', { name: 'My own diary' }).click();
+  await findText(page, 'You are looking at your own diary').waitFor();
+  await captureScreen(page, 'patient-picker-own-diary');
+  await page.getByRole('radio', { name: 'Sam’s diary' }).click();
   await openTab(page, 'Sharing');
   await captureScreen(page, 'sharing-carer');
   await pressButton(page, /Sam’s diary/);

@@ -23,11 +23,11 @@ it('selects a carer’s first patient by default', async () => {
   expect(screen.getByText(BANNER_TEXT)).toBeVisible();
 });
 
-it('removes the banner on switching to the account’s own diary', async () => {
+it('changes the banner on switching to the account’s own diary', async () => {
   await renderApp(await createCarerDevice({ areas: ['mood'], permission: 'read' }));
 
   await pressControl('My own diary', 'radio');
 
-  await screen.findByRole('radio', { name: 'My own diary', checked: true });
+  expect(await screen.findByText('You are looking at your own diary')).toBeVisible();
   expect(screen.queryByText(BANNER_TEXT)).toBeNull();
 });

@@ -48,7 +48,7 @@ export function PatientPicker() {
           key={id}
           role="radio"
           label={label}
-          tone={id === accountId ? 'accent' : 'blue'}
+          tone={id === accountId ? 'plum' : 'blue'}
           icon={id === accountId ? 'account-outline' : 'account-heart-outline'}
           isSelected={id === selectedId}
           onPress={() => selection.mutate(id)}
