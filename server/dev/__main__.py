@@ -1,5 +1,6 @@
 """Development commands: `python -m dev --help`."""
 
+import os
 import signal
 import subprocess
 import sys
@@ -7,16 +8,19 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from tempfile import TemporaryDirectory
 from typing import Annotated
+from urllib.parse import urlsplit
 
 import typer
 import uvicorn
 from alembic import command
 
 from dev.environment import SERVER_DIRECTORY, SMTP_PORT_OFFSET, apply_defaults
+from dev.fitbit.server import create_stand_in_app, run_stand_in
 from dev.provisioning import check_services, delete_namespace, load_alembic_config, migrate_database
 from dev.seed import seed_database
 from dev.smtp_sink import SmtpSink
 from linnet.conditions.loading import load_conditions
+from linnet.settings import get_settings
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 
@@ -37,7 +41,7 @@ def run_server(
         str | None, typer.Option(help="Recreate and use a separate database with this suffix.")
     ] = None,
 ) -> None:
-    """Migrate and seed, then run the API, the Celery worker with its schedule, and an SMTP sink."""
+    """Migrate and seed, then run the API, the Celery worker with its schedule, and stand-ins."""
     apply_defaults(port, namespace)
     check_services()
     if namespace:
@@ -47,7 +51,7 @@ def run_server(
     seed_database()
     # Exiting by exception lets the context managers stop the worker.
     signal.signal(signal.SIGTERM, lambda *_: sys.exit())
-    with SmtpSink(port + SMTP_PORT_OFFSET), _run_worker():
+    with SmtpSink(port + SMTP_PORT_OFFSET), _run_fitbit_stand_in(host), _run_worker():
         print(f"Linnet API: http://localhost:{port}", flush=True)
         uvicorn.run(
             "dev.app:create_dev_app",
@@ -69,6 +73,20 @@ def create_migration(revision_id: str, message: str) -> None:
     migrate_database()
     command.revision(load_alembic_config(), message, autogenerate=True, rev_id=revision_id)
     delete_namespace()
+
+
+@contextmanager
+def _run_fitbit_stand_in(host: str) -> Iterator[None]:
+    """Point this process and its children at the stand-in, unless FITBIT_CLIENT_ID is set."""
+    settings = get_settings()
+    if settings.fitbit_client_id is not None:
+        yield
+        return
+    public_host = str(urlsplit(settings.public_url).hostname)
+    with run_stand_in(create_stand_in_app(), host, public_host) as environment:
+        os.environ.update(environment)
+        get_settings.cache_clear()
+        yield
 
 
 @contextmanager

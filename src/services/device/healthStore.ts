@@ -1,3 +1,0 @@
-import type { HealthStore } from '../healthStore';
-
-export const healthStore: HealthStore = {};

@@ -1,0 +1,1 @@
+export { healthConnect as healthStore } from './healthConnect';
