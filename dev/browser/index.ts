@@ -10,12 +10,12 @@ import { DatePicker } from './DatePicker';
 import { deviceAuthentication } from './deviceAuthentication';
 import { documentViewer } from './documentViewer';
 import { fileStorage } from './fileStorage';
+import { healthStore } from './healthStore';
 import { notifications } from './notifications';
 import { printer } from './printer';
 import { recorder } from './recorder';
 import { secureStorage } from './secureStorage';
 import { shareSheet } from './shareSheet';
-import { createFakeHealthStore } from '../fakes/healthStore';
 
 export function createBrowserServices(apiUrl: string): Services {
   return {
@@ -28,7 +28,7 @@ export function createBrowserServices(apiUrl: string): Services {
     documentViewer,
     filePicker,
     fileStorage,
-    healthStore: createFakeHealthStore(),
+    healthStore,
     imageEncoder,
     notifications,
     printer,

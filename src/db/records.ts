@@ -1,7 +1,8 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 
 import type { TableName } from '@/api/generated/types.gen';
 
+import { selectValues } from './bulk';
 import { extractContent, toSyncRow, writeRows } from './rows';
 import { tombstones } from './schema/tombstones';
 import type { Store } from './store';
@@ -32,6 +33,36 @@ export async function saveRecord<Table extends TableName>(
     (await getRecord(store, tableName, id)) ?? (await getTombstone(store, tableName, id));
   const fields = buildNextVersion(store, id, previous);
   await writeRows(store.db, store.ownerId, [toSyncRow(tableName, fields, content)], syncState);
+}
+
+/** Writes a new local version of each record, with a constant number of statements. */
+export async function saveRecords<Table extends TableName>(
+  store: Store,
+  tableName: Table,
+  records: { id: string; content: RecordContent<Table> }[],
+): Promise<void> {
+  const { db, ownerId } = store;
+  const table = SYNCED_TABLES[tableName as TableName];
+  const ids = selectValues(records.map(({ id }) => id));
+  const liveVersions = await db
+    .select()
+    .from(table)
+    .where(and(eq(table.ownerId, ownerId), inArray(table.id, ids)));
+  const deletedVersions = await db
+    .select()
+    .from(tombstones)
+    .where(
+      and(
+        eq(tombstones.ownerId, ownerId),
+        eq(tombstones.tableName, tableName),
+        inArray(tombstones.id, ids),
+      ),
+    );
+  const previousById = new Map([...liveVersions, ...deletedVersions].map((row) => [row.id, row]));
+  const rows = records.map(({ id, content }) =>
+    toSyncRow(tableName, buildNextVersion(store, id, previousById.get(id)), content),
+  );
+  await writeRows(db, ownerId, rows, 'local');
 }
 
 /** Changes some fields of an existing record. A draft stays a draft. */

@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 
 import { AttachmentsHost } from '@/attachments/AttachmentsHost';
 import { ReminderScheduler } from '@/reminders/components/ReminderScheduler';
+import { HealthStoreImporter } from '@/wearables/components/HealthStoreImporter';
 
 import { useStackOptions } from './useStackOptions';
 
@@ -13,6 +14,7 @@ export function AccountStack() {
       <AttachmentsHost />
       <Stack screenOptions={screenOptions} />
       <ReminderScheduler />
+      <HealthStoreImporter />
     </>
   );
 }

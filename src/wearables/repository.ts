@@ -3,7 +3,7 @@ import { and, desc, eq, inArray, type SQL } from 'drizzle-orm';
 import type { WearableMetric, WearableSource } from '@/api/generated/types.gen';
 import { selectValues } from '@/db/bulk';
 import { deriveId } from '@/db/ids';
-import { deleteRecords, saveRecord } from '@/db/records';
+import { deleteRecords, saveRecords } from '@/db/records';
 import { wearableSamples } from '@/db/schema/wearableSamples';
 import type { Store } from '@/db/store';
 import type { DailyValue } from '@/services/healthStore';
@@ -24,11 +24,13 @@ export async function saveHealthStoreValues(
     .where(and(matchSeries(store, source, metric), inArray(wearableSamples.date, dates)));
   const storedValueByDate = new Map(storedValues.map(({ date, value }) => [date, value]));
 
-  for (const { date, value } of values) {
-    if (storedValueByDate.get(date) === value) continue;
-    const id = deriveId(store.ownerId, 'wearable', source, metric, date);
-    await saveRecord(store, 'wearableSamples', id, { source, metric, date, value });
-  }
+  const changedRecords = values
+    .filter(({ date, value }) => storedValueByDate.get(date) !== value)
+    .map(({ date, value }) => ({
+      id: deriveId(store.ownerId, 'wearable', source, metric, date),
+      content: { source, metric, date, value } as const,
+    }));
+  await saveRecords(store, 'wearableSamples', changedRecords);
 }
 
 export async function getLatestValue(

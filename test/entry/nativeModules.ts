@@ -31,6 +31,16 @@ jest.mock('expo-sqlite', () => ({
 jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('@react-native-documents/viewer', () => ({}));
 jest.mock('expo-audio', () => ({}));
+// HealthKit's native objects exist only on iOS.
+jest.mock('react-native-nitro-modules', () => ({
+  NitroModules: {
+    createHybridObject(name: string) {
+      const { OS } = jest.requireActual('react-native').Platform;
+      if (OS !== 'ios') throw new Error(`Hybrid object is not registered: name=${name}`);
+      return new Proxy({}, { get: () => jest.fn() });
+    },
+  },
+}));
 jest.mock('expo-intent-launcher', () => ({}));
 jest.mock('expo-notifications', () => ({
   AndroidImportance: {},

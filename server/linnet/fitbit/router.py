@@ -3,6 +3,7 @@ from urllib.parse import urlencode
 from fastapi import APIRouter
 from fastapi.responses import RedirectResponse
 
+from linnet.access_log import redact_access_log
 from linnet.auth.dependencies import CallerId
 from linnet.database import SessionDep
 from linnet.fitbit import service
@@ -14,7 +15,7 @@ from linnet.rate_limits import enforce_rate_limit
 APP_RETURN_URL = "linnet://connections"
 REQUEST_LIMIT = "20 per hour"
 
-router = APIRouter(tags=["fitbit"])
+router = APIRouter(tags=["fitbit"], lifespan=redact_access_log)
 
 
 @router.get("/fitbit/connection")

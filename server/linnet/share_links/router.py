@@ -4,10 +4,10 @@ from uuid import UUID
 from fastapi import APIRouter, Path
 from fastapi.responses import HTMLResponse
 
+from linnet.access_log import redact_access_log
 from linnet.auth.dependencies import CallerId
 from linnet.database import SessionDep
 from linnet.share_links import service
-from linnet.share_links.access_log import redact_access_log
 from linnet.share_links.page.rendering import render_page
 from linnet.share_links.schemas import (
     IssuedShareLink,

@@ -40,7 +40,8 @@ export const wearables = {
     install: 'Get {{name}}',
     failed: 'We could not read from {{name}} just now. Please try again.',
     deniedTitle: 'Linnet does not have permission',
-    denied: 'In {{name}}, allow Linnet to read your steps, sleep or heart rate. Then switch this on again.',
+    denied:
+      'In {{name}}, allow Linnet to read your steps, sleep or heart rate. Then switch this on again.',
     revoked: 'Linnet has stopped reading. You can also remove its permission in {{name}}.',
     emptyTitle: 'No readings found',
   },
@@ -68,7 +69,8 @@ export const wearables = {
       fitbit_request_failed: 'Fitbit is not answering. Please try again in a few minutes.',
       fitbit_scope_missing:
         'Nothing was allowed. Please try again, and tick at least one kind of reading.',
-      fitbit_unavailable: 'Linnet cannot connect to Fitbit at the moment. There is nothing you need to do.',
+      fitbit_unavailable:
+        'Linnet cannot connect to Fitbit at the moment. There is nothing you need to do.',
     },
   },
   otherDevices: {

@@ -38,7 +38,9 @@ export function HealthStoreCard() {
         <SwitchRow
           leading={<IconTile icon="heart-outline" tone="blue" />}
           title={name}
-          subtitle={isConnected ? formatSyncStatus(isImporting, lastImport?.time) : disconnectedText}
+          subtitle={
+            isConnected ? formatSyncStatus(isImporting, lastImport?.time) : disconnectedText
+          }
           value={isConnected || isConnecting}
           isDisabled={isConnecting || (!isAvailable && !isConnected)}
           onChange={(isOn) => (isOn ? controls.connect() : revokeIfConfirmed())}

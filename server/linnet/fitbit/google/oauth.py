@@ -42,13 +42,16 @@ class RefreshingAuth(httpx.Auth):
         self._access_token = access_token
 
     def auth_flow(self, request: httpx.Request) -> Generator[httpx.Request, httpx.Response, None]:
-        if self._access_token is not None:
-            response = yield self._add_token(request)
-            if response.status_code != httpx.codes.UNAUTHORIZED:
-                return
+        if self._access_token is None:
+            self._refresh_access_token()
+        response = yield self._add_token(request)
+        if response.status_code == httpx.codes.UNAUTHORIZED:
+            self._refresh_access_token()
+            yield self._add_token(request)
+
+    def _refresh_access_token(self) -> None:
         response = _request_token(grant_type="refresh_token", refresh_token=self._refresh_token)
         self._access_token = parse_body(response, AccessToken).access_token
-        yield self._add_token(request)
 
     def _add_token(self, request: httpx.Request) -> httpx.Request:
         request.headers["Authorization"] = f"Bearer {self._access_token}"

@@ -1,4 +1,4 @@
-"""Keeps the token in /s/{token} out of uvicorn's access log."""
+"""Keeps the token in /s/{token} and Fitbit's authorisation code out of uvicorn's access log."""
 
 import logging
 import re
@@ -7,7 +7,7 @@ from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
 
-_TOKEN_PATH_PATTERN = re.compile(r"/s/.+", re.IGNORECASE)
+_TOKEN_PATH_PATTERN = re.compile(r"(/s/|/fitbit/callback\?).+", re.IGNORECASE)
 
 
 @asynccontextmanager
@@ -18,7 +18,7 @@ async def redact_access_log(_: FastAPI) -> AsyncIterator[None]:
 
 def _redact_token(record: logging.LogRecord) -> bool:
     record.args = tuple(
-        _TOKEN_PATH_PATTERN.sub("/s/[redacted]", value) if isinstance(value, str) else value
+        _TOKEN_PATH_PATTERN.sub(r"\1[redacted]", value) if isinstance(value, str) else value
         for value in record.args or ()
     )
     return True
