@@ -5,6 +5,7 @@ import re
 import secrets
 from datetime import timedelta
 
+from sqlalchemy import delete
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -73,6 +74,10 @@ def redeem_code(session: Session, email: str, code: str) -> bool:
         stored_code.failed_attempt_count = 0
         stored_code.locked_until = now + LOCK_DURATION
     return False
+
+
+def delete_code(session: Session, email: str) -> None:
+    session.execute(delete(SignInCode).where(SignInCode.email_hmac == compute_hmac(email)))
 
 
 def _hash_code(email: str, code: str) -> str:

@@ -21,6 +21,14 @@ class Account(Base):
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
 
+class DeletedAccount(Base):
+    """All that remains of a deleted account. It tells the account's phones to erase their copy."""
+
+    __tablename__ = "deleted_accounts"
+
+    id_hmac: Mapped[str] = mapped_column(primary_key=True)
+
+
 class SignInCode(Base):
     __tablename__ = "sign_in_codes"
 

@@ -44,11 +44,11 @@ def verify_code(body: VerificationRequest, session: SessionDep) -> VerificationR
         return InvalidCodeError("code is wrong, used or expired").to_response()
 
     reset_rate_limit(get_settings().code_request_limit_per_address, "code_address", body.email)
-    account = get_or_create_account(session, body.email)
+    account = get_or_create_account(session, body.email, body.previous_token)
     activate_invitations(session, account)
     profile = session.get_one(Profile, (account.id, account.id))
     return VerificationResponse(
-        token=issue_token(session, account.id), profile=AccountProfile.model_validate(profile)
+        token=issue_token(session, account), profile=AccountProfile.model_validate(profile)
     )
 
 

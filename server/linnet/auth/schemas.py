@@ -18,6 +18,8 @@ class CodeResponse(ApiModel):
 class VerificationRequest(ApiModel):
     email: EmailAddress
     code: Annotated[str, StringConstraints(max_length=20)]
+    # The token that the phone last held, with which a lost account keeps its id.
+    previous_token: Annotated[str, StringConstraints(max_length=4_096)] | None = None
 
 
 class AccountProfile(ProfileContent):

@@ -17,6 +17,7 @@ import { TextField } from '@/forms/TextField';
 import { createResolver } from '@/forms/validation';
 import { useServices } from '@/services/ServicesContext';
 import { startSession } from '@/session/lifecycle';
+import { useSession } from '@/session/sessionStore';
 import { spacing, typography } from '@/theme/tokens';
 
 const CODE_LENGTH = 6;
@@ -30,7 +31,9 @@ export function CodeStep({ email, onBack }: { email: string; onBack(): void }) {
   });
   const verification = useMutation({
     async mutationFn(code: string) {
-      const { data } = await verifyCode({ body: { email, code } });
+      // If a server restore lost the account, this keeps its id and so this phone's database.
+      const previousToken = useSession.getState().account?.token;
+      const { data } = await verifyCode({ body: { email, code, previousToken } });
       await startSession(services, { accountId: data.profile.id, email, token: data.token });
     },
   });
