@@ -1,3 +1,6 @@
 import type { DeviceAuthentication } from '@/services/deviceAuthentication';
 
-export const deviceAuthentication: DeviceAuthentication = {};
+/** The browser's confirmation dialog stands in for the phone's prompt. */
+export const deviceAuthentication: DeviceAuthentication = {
+  verifyOwner: async (promptMessage) => (window.confirm(promptMessage) ? 'verified' : 'unverified'),
+};

@@ -10,6 +10,11 @@ function createBlob(fileName: string, bytes: Uint8Array<ArrayBuffer>): Blob {
   return new Blob([bytes], { type });
 }
 
+/** The fragment makes fileName the URI's last segment, as it is on a phone. */
+function createOutgoingUri(fileName: string, blob: Blob): string {
+  return `${URL.createObjectURL(blob)}#/${encodeURIComponent(fileName)}`;
+}
+
 async function requireBlob(path: string): Promise<Blob> {
   const blob = await readBlob(path);
   if (!blob) throw new Error(`File not found: path=${path}`);
@@ -31,9 +36,16 @@ export const fileStorage: FileStorage = {
   getTemporaryFileSize: async (uri) => (await (await fetch(uri)).blob()).size,
   deleteTemporaryFile: async (uri) => URL.revokeObjectURL(uri),
 
-  // The fragment makes fileName the URI's last segment, as it is on a phone.
   writeOutgoingFile: async (fileName, bytes) =>
-    `${URL.createObjectURL(createBlob(fileName, bytes))}#/${encodeURIComponent(fileName)}`,
+    createOutgoingUri(fileName, createBlob(fileName, bytes)),
+  openOutgoingFile(fileName) {
+    const chunks: BlobPart[] = [];
+    return {
+      write: (bytes) => void chunks.push(bytes),
+      close: () => createOutgoingUri(fileName, new Blob(chunks)),
+      discard() {},
+    };
+  },
   // An object URL ends with its page.
   async deleteOutgoingFile() {},
 };

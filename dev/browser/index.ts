@@ -34,6 +34,9 @@ export function createBrowserServices(apiUrl: string): Services {
     printer,
     recorder,
     secureStorage,
+    setNativeAppearance(appearance) {
+      document.documentElement.style.colorScheme = appearance === 'system' ? '' : appearance;
+    },
     shareSheet,
   };
 }

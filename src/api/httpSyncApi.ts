@@ -5,6 +5,8 @@ import type { Client } from './generated/client';
 import { client as defaultClient } from './generated/client.gen';
 import { listPeople, pullRows, pushRows } from './generated/sdk.gen';
 
+const TOKEN_REFUSED_CLOSE_CODE = 1008;
+
 export function createHttpSyncApi(client: Client = defaultClient): SyncApi {
   return {
     pushRows: async (patientId, rows) =>
@@ -32,7 +34,9 @@ function openLiveSocket(url: string, token: string, onMessage: () => void): () =
       failureCount = 0;
       onMessage();
     };
-    socket.onclose = () => {
+    socket.onclose = ({ code }) => {
+      // The sync that this starts learns whether the session expired or the account was deleted.
+      if (code === TOKEN_REFUSED_CLOSE_CODE) onMessage();
       failureCount += 1;
       reconnectTimer = setTimeout(connectSocket, getRetryDelayMs(failureCount));
     };

@@ -1,3 +1,11 @@
+/** End it with either close or discard. */
+export interface OutgoingFileWriter {
+  write(bytes: Uint8Array<ArrayBuffer>): void;
+  /** Returns the file's URI. */
+  close(): string;
+  discard(): void;
+}
+
 /**
  * The app's private files. A path is relative, because the absolute location changes when iOS
  * updates the app. A URI is absolute, so it must never be stored.
@@ -21,5 +29,7 @@ export interface FileStorage {
 
   /** Writes a file for another app to open, replacing the previous one, and returns its URI. */
   writeOutgoingFile(fileName: string, bytes: Uint8Array<ArrayBuffer>): Promise<string>;
+  /** Like writeOutgoingFile, for a file that is too large to hold in memory. */
+  openOutgoingFile(fileName: string): OutgoingFileWriter;
   deleteOutgoingFile(): Promise<void>;
 }

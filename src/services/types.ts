@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
 
+import type { Appearance } from '@/theme/useTheme';
+
 import type { AttachmentApi } from './attachmentApi';
 import type { AudioPlayer } from './audioPlayer';
 import type { BenefitRules } from './benefitRules';
@@ -39,6 +41,8 @@ export interface Services {
   printer: Printer;
   recorder: Recorder;
   secureStorage: SecureStorage;
+  /** Makes the system's own pickers, menus and keyboard match the app. */
+  setNativeAppearance(appearance: Appearance): void;
   shareSheet: ShareSheet;
   syncApi: SyncApi;
   trialSearch: TrialSearch;

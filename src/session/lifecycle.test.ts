@@ -1,5 +1,6 @@
 import { createId } from '@/db/ids';
 import { readSetting, writeSetting } from '@/db/localSettings';
+import { recordings } from '@/db/schema/recordings';
 import { createTestServices, type TestServices } from '@test/services';
 
 import { eraseSession, restoreSession, startSession } from './lifecycle';
@@ -72,6 +73,45 @@ it('keeps the database key when reading it fails', async () => {
 });
 
 it('deletes the database file when the session is erased', async () => {
+  await eraseSession(services, getAccount()!);
+
+  expect(services.databaseFiles.files.size).toBe(0);
+});
+
+it('deletes the account’s files when the session is erased', async () => {
+  await services.fileStorage.writeFile(`${credentials.accountId}/letter.pdf`, Uint8Array.of(1));
+
+  await eraseSession(services, getAccount()!);
+
+  expect(services.fileStorage.files.size).toBe(0);
+});
+
+it('deletes an unsaved recording when the session is erased', async () => {
+  const { name: takeName } = await services.recorder.startTake(600, () => {});
+  await getAccount()!.database.db.insert(recordings).values({
+    takeName,
+    ownerId: credentials.accountId,
+    parentType: 'appointment',
+    parentId: createId(),
+    title: 'Clinic',
+    savedPartCount: 0,
+    cursor: 0,
+  });
+
+  await eraseSession(services, getAccount()!);
+
+  expect(services.recorder.takes.size).toBe(0);
+});
+
+it('cancels reminders when the session is erased', async () => {
+  await eraseSession(services, getAccount()!);
+
+  expect(services.notifications.cancelAll).toHaveBeenCalled();
+});
+
+it('deletes the database even if cancelling reminders fails', async () => {
+  services.notifications.cancelAll.mockRejectedValueOnce(new Error('Native module failed'));
+
   await eraseSession(services, getAccount()!);
 
   expect(services.databaseFiles.files.size).toBe(0);

@@ -6,6 +6,7 @@ import type { Services } from '@/services/types';
 
 import { deleteAccountDatabase, openAccountDatabase } from './accountDatabase';
 import { deleteAccountFiles } from './accountFiles';
+import { IS_APP_LOCK_ENABLED } from './preferences';
 import { type Account, type Credentials, useSession } from './sessionStore';
 
 const CREDENTIALS_KEY = 'credentials';
@@ -19,7 +20,10 @@ export async function restoreSession(services: Services): Promise<void> {
   const credentials: Credentials = JSON.parse(json);
   const database = await openAccountDatabase(services, credentials.accountId);
   const deviceId = await readSetting(database.db, DEVICE_ID);
-  if (deviceId !== null) return setAccount({ ...credentials, database, deviceId });
+  if (deviceId !== null) {
+    const isLocked = await readSetting(database.db, IS_APP_LOCK_ENABLED);
+    return setAccount({ ...credentials, database, deviceId }, { isLocked });
+  }
 
   // The iOS keychain outlives an uninstall, so these credentials are from an earlier installation.
   await database.close();
@@ -73,7 +77,7 @@ async function deleteUnsavedTakes({ recorder }: Services, { database }: Account)
   }
 }
 
-function setAccount(account: Account | null): void {
+function setAccount(account: Account | null, { isLocked = false } = {}): void {
   setAccessToken(account?.token);
-  useSession.setState({ account, isExpired: false });
+  useSession.setState({ account, isExpired: false, isLocked });
 }

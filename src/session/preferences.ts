@@ -14,14 +14,15 @@ const APPEARANCE_KEY = 'appearance';
 
 export async function restoreAppearance(services: Services): Promise<void> {
   const storedValue = await services.secureStorage.getItem(APPEARANCE_KEY);
-  applyAppearance(APPEARANCES.find((value) => value === storedValue) ?? 'system');
+  applyAppearance(services, APPEARANCES.find((value) => value === storedValue) ?? 'system');
 }
 
 export async function saveAppearance(services: Services, appearance: Appearance): Promise<void> {
   await services.secureStorage.setItem(APPEARANCE_KEY, appearance);
-  applyAppearance(appearance);
+  applyAppearance(services, appearance);
 }
 
-function applyAppearance(appearance: Appearance): void {
+function applyAppearance(services: Services, appearance: Appearance): void {
+  services.setNativeAppearance(appearance);
   useAppearance.setState({ appearance });
 }

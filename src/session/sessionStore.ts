@@ -17,6 +17,12 @@ interface SessionState {
   account: Account | null;
   /** The server refused the token. The app keeps working locally until the user signs in again. */
   isExpired: boolean;
+  /** The app lock hides the account's screens. */
+  isLocked: boolean;
 }
 
-export const useSession = create<SessionState>(() => ({ account: null, isExpired: false }));
+export const useSession = create<SessionState>(() => ({
+  account: null,
+  isExpired: false,
+  isLocked: false,
+}));

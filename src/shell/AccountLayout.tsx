@@ -8,6 +8,7 @@ import { useLocalQuery } from '@/session/localData';
 import { SharedPatientContext } from '@/session/PatientContext';
 import { getSelectedPatient } from '@/session/patientSelection';
 import { type Account, useSession } from '@/session/sessionStore';
+import { AppLock } from '@/settings/lock/AppLock';
 import { FirstSyncScreen } from '@/sync/components/FirstSyncScreen';
 import { useAutoSync } from '@/sync/useAutoSync';
 
@@ -47,7 +48,9 @@ function AccountContent() {
   if (profile.data.displayName === null) return <OnboardingScreen />;
   return (
     <SharedPatientContext value={selectedPatient.data}>
-      <AccountStack />
+      <AppLock>
+        <AccountStack />
+      </AppLock>
     </SharedPatientContext>
   );
 }

@@ -23,6 +23,7 @@ import { useStackOptions } from './useStackOptions';
 export function RootLayout() {
   const [queryClient] = useState(createQueryClient);
   const { scheme } = useTheme();
+  const isLocked = useSession((session) => session.isLocked);
   return (
     <GestureHandlerRootView>
       <KeyboardProvider>
@@ -31,7 +32,7 @@ export function RootLayout() {
           <DialogHost>
             <RootStack />
           </DialogHost>
-          <ToastHost />
+          {!isLocked && <ToastHost />}
         </QueryClientProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>
@@ -40,7 +41,7 @@ export function RootLayout() {
 
 function RootStack() {
   const services = useServices();
-  const { account, isExpired } = useSession();
+  const { account, isExpired, isLocked } = useSession();
   const screenOptions = useStackOptions();
   const startup = useQuery({
     queryKey: ['startup'],
@@ -64,7 +65,7 @@ function RootStack() {
       <Stack.Protected guard={account === null}>
         <Stack.Screen name="welcome" />
       </Stack.Protected>
-      <Stack.Protected guard={account === null || isExpired}>
+      <Stack.Protected guard={account === null || isExpired || isLocked}>
         <Stack.Screen name="sign-in" />
       </Stack.Protected>
     </Stack>

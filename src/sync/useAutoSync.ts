@@ -4,12 +4,13 @@ import { useEffect } from 'react';
 import { hasErrorCode } from '@/api/errors';
 import { useServices } from '@/services/ServicesContext';
 import { useAccount } from '@/session/AccountContext';
-import { eraseSession, expireSession } from '@/session/lifecycle';
+import { expireSession } from '@/session/lifecycle';
 import { invalidateLocalQueries, LOCAL_KEY } from '@/session/localData';
 import { useSession } from '@/session/sessionStore';
 
 import { syncAccount } from './engine/syncAccount';
 import { SyncScheduler } from './engine/SyncScheduler';
+import { eraseDeletedAccount } from './eraseDeletedAccount';
 import { useSyncStatus } from './syncStatus';
 
 /** Syncs on mount, after each local write and remote change, and on reconnecting or foregrounding. */
@@ -37,7 +38,7 @@ export function useAutoSync(): void {
         if (useSession.getState().account !== account) return;
         useSyncStatus.setState({ error, pullProgress: null });
         if (hasErrorCode(error, 'unauthenticated')) expireSession();
-        if (hasErrorCode(error, 'account_deleted')) await eraseSession(services, account);
+        if (hasErrorCode(error, 'account_deleted')) await eraseDeletedAccount(services, account);
         throw error;
       }
     }

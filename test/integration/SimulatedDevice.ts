@@ -62,7 +62,8 @@ export class SimulatedDevice {
 
 export async function authenticateClient(client: Client, email: string) {
   await requestCode({ client, body: { email } });
-  const { data } = await verifyCode({ client, body: { email, code: '000000' } });
+  const previousToken = client.getConfig().auth as string | undefined;
+  const { data } = await verifyCode({ client, body: { email, code: '000000', previousToken } });
   client.setConfig({ auth: data.token });
   return { accountId: data.profile.id, token: data.token };
 }

@@ -8,12 +8,15 @@ import { type ServerProcess, spawnServer } from './serverProcess';
 import { authenticateClient, generateEmail, SimulatedDevice } from './SimulatedDevice';
 
 const email = generateEmail();
+const lostEmail = generateEmail();
 const ids = { edited: createId(), deleted: createId(), created: createId() };
 // A restore ends every session, so these tests do not use the shared server.
 let server: ServerProcess;
 let phone: SimulatedDevice;
 let newPhone: SimulatedDevice;
 let signedOutTablet: SimulatedDevice;
+/** Its account is created after the backup. */
+let lostAccountPhone: SimulatedDevice;
 
 /** Follows "Backup and restore" in docs/deployment.md. */
 function restoreBackup(backup: Buffer) {
@@ -39,6 +42,13 @@ beforeAll(async () => {
   await deleteRecord(phone.store, 'treatments', ids.deleted);
   await saveRecord(phone.store, 'treatments', ids.created, buildTreatment({ title: 'Created' }));
   await phone.runSync();
+  lostAccountPhone = await SimulatedDevice.signIn(lostEmail, server.apiUrl);
+  const { store } = lostAccountPhone;
+  await lostAccountPhone.runSync();
+  await updateRecord(store, 'profiles', store.accountId, { displayName: 'Noor' });
+  await saveRecord(store, 'treatments', createId(), buildTreatment({ title: 'Biopsy' }));
+  await lostAccountPhone.runSync();
+
   restoreBackup(backup);
 
   await authenticateClient(phone.client, email);
@@ -71,4 +81,35 @@ it('creates no conflict copies', async () => {
 
 it('ends the sessions that the backup holds', async () => {
   await expect(signedOutTablet.runSync()).rejects.toMatchObject({ code: 'unauthenticated' });
+});
+
+it('asks the phone of a lost account to sign in, and not to erase its data', async () => {
+  await expect(lostAccountPhone.runSync()).rejects.toMatchObject({ code: 'unauthenticated' });
+});
+
+describe('once the phone of a lost account has signed in again', () => {
+  let secondPhone: SimulatedDevice;
+
+  beforeAll(async () => {
+    await authenticateClient(lostAccountPhone.client, lostEmail);
+    await lostAccountPhone.runSync();
+    secondPhone = await SimulatedDevice.signIn(lostEmail, server.apiUrl);
+    await secondPhone.runSync();
+  });
+
+  it('keeps the account id', () => {
+    expect(secondPhone.store.accountId).toBe(lostAccountPhone.store.accountId);
+  });
+
+  it('recovers the records', async () => {
+    expect(await secondPhone.listRecords('treatments')).toMatchObject([{ title: 'Biopsy' }]);
+  });
+
+  it('replaces the blank profile with the phone’s', async () => {
+    expect(await secondPhone.listRecords('profiles')).toMatchObject([{ displayName: 'Noor' }]);
+  });
+
+  it('keeps no conflict copy of the blank profile', async () => {
+    expect(await secondPhone.listRecords('conflictCopies')).toEqual([]);
+  });
 });

@@ -1,5 +1,5 @@
 import type { DeviceAuthentication } from '@/services/deviceAuthentication';
 
-export function createFakeDeviceAuthentication(): DeviceAuthentication {
-  return {};
+export function createFakeDeviceAuthentication(): jest.Mocked<DeviceAuthentication> {
+  return { verifyOwner: jest.fn().mockResolvedValue('verified') };
 }

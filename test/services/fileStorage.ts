@@ -43,10 +43,28 @@ export class FakeFileStorage implements FileStorage {
   }
 
   async writeOutgoingFile(fileName: string, bytes: Bytes) {
-    await this.deleteOutgoingFile();
-    this.outgoingUri = `file:///cache/outgoing/${fileName}`;
-    this.cache.set(this.outgoingUri, bytes);
-    return this.outgoingUri;
+    const file = this.openOutgoingFile(fileName);
+    file.write(bytes);
+    return file.close();
+  }
+
+  openOutgoingFile(fileName: string) {
+    this.cache.delete(this.outgoingUri);
+    const uri = `file:///cache/outgoing/${fileName}`;
+    const chunks: Bytes[] = [];
+    this.outgoingUri = uri;
+    this.cache.set(uri, new Uint8Array());
+    return {
+      write: (bytes: Bytes) => {
+        if (this.isFull) throw new Error('No space left on device');
+        chunks.push(bytes);
+      },
+      close: () => {
+        this.cache.set(uri, new Uint8Array(Buffer.concat(chunks)));
+        return uri;
+      },
+      discard: () => void this.cache.delete(uri),
+    };
   }
 }
 

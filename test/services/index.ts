@@ -44,6 +44,7 @@ export function createTestServices() {
     printer: createMockPrinter(),
     recorder: new FakeRecorder(),
     secureStorage: createMemorySecureStorage(),
+    setNativeAppearance: jest.fn(),
     shareSheet: createMockShareSheet(),
     syncApi: new FakeSyncApi(),
     trialSearch: createFakeTrialSearch(),

@@ -8,6 +8,7 @@ from linnet.auth.codes import delete_code
 from linnet.auth.deleted_accounts import mark_account_deleted
 from linnet.auth.models import Account, AuthSession
 from linnet.database import run_after_commit
+from linnet.fitbit.service import disconnect_account
 from linnet.grants.models import CarerGrant
 from linnet.share_links.models import ShareLink
 from linnet.sync.notifications import notify_accounts
@@ -15,6 +16,8 @@ from linnet.sync.notifications import notify_accounts
 
 def close_account(session: Session, account_id: UUID) -> None:
     """Remove every way to reach account_id, and purge its data once session has committed."""
+    # First, or this could deadlock with an import, which locks the connection before the account.
+    disconnect_account(session, account_id)
     account = session.get(Account, account_id, with_for_update=True)
     if account is None or account.email is None:
         # A concurrent request has closed it.

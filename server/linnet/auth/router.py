@@ -48,7 +48,7 @@ def verify_code(body: VerificationRequest, session: SessionDep) -> VerificationR
     activate_invitations(session, account)
     profile = session.get_one(Profile, (account.id, account.id))
     return VerificationResponse(
-        token=issue_token(session, account), profile=AccountProfile.model_validate(profile)
+        token=issue_token(session, account.id), profile=AccountProfile.model_validate(profile)
     )
 
 

@@ -25,10 +25,11 @@ class TokenClaims:
     email: str
 
 
-def issue_token(session: Session, account: Account) -> str:
-    auth_session = AuthSession(id=uuid4(), account_id=account.id)
+def issue_token(session: Session, account_id: UUID) -> str:
+    email = session.get_one(Account, account_id).email
+    auth_session = AuthSession(id=uuid4(), account_id=account_id)
     session.add(auth_session)
-    claims = {"sub": str(account.id), "sid": str(auth_session.id), "email": account.email}
+    claims = {"sub": str(account_id), "sid": str(auth_session.id), "email": email}
     return jwt.encode(claims, _load_signing_key(), _ALGORITHM)
 
 

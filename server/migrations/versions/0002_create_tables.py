@@ -115,6 +115,11 @@ def upgrade() -> None:
         postgresql_ops={"word": "gin_trgm_ops"},
     )
     op.create_table(
+        "deleted_accounts",
+        sa.Column("id_hmac", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("id_hmac", name=op.f("pk_deleted_accounts")),
+    )
+    op.create_table(
         "sign_in_codes",
         sa.Column("email_hmac", sa.Text(), nullable=False),
         sa.Column("code_hmac", sa.Text(), nullable=False),
@@ -1403,6 +1408,7 @@ def downgrade() -> None:
     )
     op.drop_table("towns")
     op.drop_table("sign_in_codes")
+    op.drop_table("deleted_accounts")
     op.drop_index(
         op.f("ix_condition_words_word"),
         table_name="condition_words",

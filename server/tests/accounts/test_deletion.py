@@ -8,6 +8,7 @@ from starlette.websockets import WebSocketDisconnect
 from linnet.accounts.tasks import purge_account, purge_closed_accounts
 from linnet.attachments.tasks import purge_deleted_files
 from linnet.database import Base, open_session
+from linnet.fitbit.models import FitbitConnection, FitbitImportState
 from linnet.hashing import compute_hmac
 from linnet.settings import get_settings
 from tests.api_user import ApiUser
@@ -25,7 +26,24 @@ def storage_directory(monkeypatch, tmp_path):
 
 
 @pytest.fixture
-def populated_patient(client, patient, other_user):
+def fitbit_revocation_task(patient):
+    """Connect patient to Fitbit, and return a mock of the task that revokes the token."""
+    with open_session() as session:
+        session.add(
+            FitbitConnection(
+                account_id=UUID(patient.id),
+                encrypted_refresh_token="ciphertext",
+                metrics=[],
+                import_state=FitbitImportState.SUCCEEDED,
+            )
+        )
+    with patch("linnet.fitbit.service.revoke_fitbit_token") as task:
+        yield task
+        patient.delete("/account")
+
+
+@pytest.fixture
+def populated_patient(client, patient, other_user, fitbit_revocation_task):
     """An account with a row in every table that can refer to one."""
     for case in ROW_CASES:
         case.store_row(patient)
@@ -85,6 +103,12 @@ def test_deletion_leaves_no_stored_file(patient, storage_directory):
     delete_account(patient)
 
     assert list(storage_directory.iterdir()) == []
+
+
+def test_deletion_revokes_the_fitbit_token(patient, fitbit_revocation_task):
+    delete_account(patient)
+
+    fitbit_revocation_task.delay.assert_called_once_with("ciphertext")
 
 
 def test_deletion_keeps_the_files_of_other_accounts(patient, other_user):

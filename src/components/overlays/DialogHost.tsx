@@ -1,6 +1,8 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useSession } from '@/session/sessionStore';
+
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { useBackButton } from '../useBackButton';
@@ -9,7 +11,9 @@ import { SheetPanel } from './SheetPanel';
 
 /** Not a Modal: iOS cannot present one while another, such as a closing Sheet, is on screen. */
 export function DialogHost({ children }: PropsWithChildren) {
-  const { dialog } = useDialog();
+  // A dialog can name a record, so it waits until the app is unlocked.
+  const isLocked = useSession((session) => session.isLocked);
+  const dialog = useDialog((state) => (isLocked ? null : state.dialog));
   useBackButton(dialog && (() => dialog.close(null)));
 
   return (

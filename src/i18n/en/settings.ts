@@ -28,8 +28,7 @@ export const settings = {
     lockedTitle: 'Linnet is locked',
     lockedMessage: 'Open it the same way that you unlock your phone.',
     unlock: 'Unlock',
-    stillLocked: 'Everything is safe. Try again, or sign in with a code by e-mail.',
-    useCode: 'Use a code',
+    useCode: 'Use an e-mail code instead',
   },
   about: {
     title: 'About Linnet',
@@ -98,6 +97,7 @@ export const settings = {
       title_other: '{{count}} drafts are not saved',
       advice: 'Go back to what you were adding or editing, and press Save.',
     },
+    exportFirst: 'Keep a copy of my diary first',
     syncNow: 'Sync now',
     anyway: 'Sign out anyway',
     confirm: {
@@ -133,6 +133,7 @@ export const settings = {
       },
     },
     carerNote: 'If you care for someone, their diary stays, with the entries that you added to it.',
+    acknowledgement: 'I understand that this cannot be undone',
     action: 'Delete my account',
     confirm: {
       title: 'Delete your account for good?',

@@ -48,3 +48,20 @@ it('keeps only the latest outgoing file', async () => {
 
   expect([firstUri, secondUri].filter((uri) => new File(uri).exists)).toEqual([secondUri]);
 });
+
+it('joins the chunks of a streamed outgoing file', async () => {
+  const file = fileStorage.openOutgoingFile('Diary.zip');
+  file.write(Uint8Array.of(1));
+  file.write(Uint8Array.of(2, 3));
+
+  expect(await new File(file.close()).bytes()).toEqual(BYTES);
+});
+
+it('deletes a streamed outgoing file that is discarded', () => {
+  const file = fileStorage.openOutgoingFile('Diary.zip');
+  file.write(BYTES);
+
+  file.discard();
+
+  expect(new Directory(Paths.cache, 'outgoing').list()).toEqual([]);
+});

@@ -9,6 +9,13 @@ export function deleteIfPresent(entry: File | Directory): void {
   if (entry.exists) entry.delete();
 }
 
+function createOutgoingFile(fileName: string): File {
+  deleteIfPresent(getOutgoingDirectory());
+  const file = new File(getOutgoingDirectory(), fileName);
+  file.create({ intermediates: true });
+  return file;
+}
+
 export const fileStorage: FileStorage = {
   async getUri(path) {
     const file = getFile(path);
@@ -39,11 +46,24 @@ export const fileStorage: FileStorage = {
   deleteTemporaryFile: async (uri) => deleteIfPresent(new File(uri)),
 
   async writeOutgoingFile(fileName, bytes) {
-    deleteIfPresent(getOutgoingDirectory());
-    const file = new File(getOutgoingDirectory(), fileName);
-    file.create({ intermediates: true });
+    const file = createOutgoingFile(fileName);
     file.write(bytes);
     return file.uri;
+  },
+  openOutgoingFile(fileName) {
+    const file = createOutgoingFile(fileName);
+    const handle = file.open();
+    return {
+      write: (bytes) => handle.writeBytes(bytes),
+      close() {
+        handle.close();
+        return file.uri;
+      },
+      discard() {
+        handle.close();
+        deleteIfPresent(file);
+      },
+    };
   },
   deleteOutgoingFile: async () => deleteIfPresent(getOutgoingDirectory()),
 };

@@ -11,6 +11,7 @@ import { filePicker } from './filePicker';
 import { fileStorage } from './fileStorage';
 import { healthStore } from './healthStore';
 import { imageEncoder } from './imageEncoder';
+import { setNativeAppearance } from './nativeAppearance';
 import { notifications } from './notifications';
 import { printer } from './printer';
 import { recorder } from './recorder';
@@ -34,6 +35,7 @@ export function createDeviceServices(apiUrl: string): Services {
     printer,
     recorder,
     secureStorage,
+    setNativeAppearance,
     shareSheet,
   };
 }

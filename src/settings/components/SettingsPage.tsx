@@ -6,8 +6,11 @@ import { OwnDataScreen } from '@/sharing/components/OwnDataScreen';
 interface SettingsPageProps extends PropsWithChildren {
   title: string;
   footer?: ReactNode;
+  onDismiss?(): void;
 }
 
-export function SettingsPage({ title, ...screenProps }: SettingsPageProps) {
-  return <OwnDataScreen header={<StackHeader title={title} />} {...screenProps} />;
+export function SettingsPage({ title, onDismiss, ...screenProps }: SettingsPageProps) {
+  return (
+    <OwnDataScreen header={<StackHeader title={title} onDismiss={onDismiss} />} {...screenProps} />
+  );
 }

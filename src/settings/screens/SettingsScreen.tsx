@@ -11,6 +11,7 @@ import { useAppearance } from '@/theme/useTheme';
 
 import { LinkRow } from '../components/LinkRow';
 import { SettingsPage } from '../components/SettingsPage';
+import { AppLockRow } from '../lock/AppLockRow';
 
 export function SettingsScreen() {
   const { t } = useTranslation(['settings', 'dataExport', 'help', 'reminders']);
@@ -51,16 +52,30 @@ export function SettingsScreen() {
             title={t('appearance.title')}
             subtitle={t(`appearance.${appearance}.label`)}
           />
+          <AppLockRow />
         </ListCard>
       </Section>
       <Section title={t('sections.account')}>
         <ListCard>
+          <LinkRow
+            href="/settings/export"
+            icon="tray-arrow-down"
+            tone="green"
+            title={t('dataExport:title')}
+            subtitle={t('dataExport:subtitle')}
+          />
           <LinkRow
             href="/settings/sign-out"
             icon="logout"
             tone="muted"
             title={t('signOut.title')}
             subtitle={email}
+          />
+          <LinkRow
+            href="/settings/delete-account"
+            icon="trash-can-outline"
+            tone="red"
+            title={t('deletion.title')}
           />
         </ListCard>
       </Section>

@@ -137,6 +137,11 @@ function LocalOnlyWarning({ items, canSync }: { items: LocalOnlyData[]; canSync:
         />
       )}
       {sync.isSuccess && <ErrorNotice error={syncError} />}
+      <Button
+        label={t('signOut.exportFirst')}
+        variant="plain"
+        onPress={() => router.push('/settings/export')}
+      />
     </>
   );
 }

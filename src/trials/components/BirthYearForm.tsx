@@ -2,27 +2,18 @@ import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
-import { zProfileContent } from '@/api/generated/zod.gen';
 import { Button } from '@/components/Button';
 import { WrapRow } from '@/components/Layout';
 import { TextField } from '@/forms/TextField';
 import { createResolver } from '@/forms/validation';
 import { t } from '@/i18n';
+import { birthYearTextSchema } from '@/profile/birthYear';
 import { useLocalMutation } from '@/session/localData';
 
 import { updateParticipant } from '../participant';
 import { updatePreferences } from '../preferences';
 
-const invalidYear = { error: () => t('trials:birthYear.invalid') };
-const birthYearSchema = z.object({
-  birthYear: z
-    .string(invalidYear)
-    .transform(Number)
-    .refine((year) => zProfileContent.shape.birthYear.safeParse(year).success, invalidYear)
-    .refine((year) => year <= new Date().getFullYear(), {
-      error: () => t('trials:birthYear.future'),
-    }),
-});
+const birthYearSchema = z.object({ birthYear: birthYearTextSchema });
 
 interface BirthYearFormProps {
   birthYear: number | null;
