@@ -228,6 +228,9 @@ export const trials = {
     question: 'Ask my team about “{{title}}”',
     openQuestion: 'Saved. See your question',
     added: 'Saved, and added to your questions',
+    addedToOwnDiary: 'Saved in your own diary, under Questions',
+    keptInOwnDiary:
+      'Trials you save are kept in your own diary. The person you care for does not see them.',
     removed: 'Removed from saved trials',
     removedKeepingQuestion: 'Removed. We kept your question.',
     savedOn: 'Saved {{date}}',

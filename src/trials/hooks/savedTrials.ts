@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/components/overlays/toast';
 import { useLocalMutation, useLocalQuery } from '@/session/localData';
+import { usePatient } from '@/session/PatientContext';
 
 import {
   listSavedTrials,
@@ -23,6 +24,7 @@ export function useSavedTrial(trialId: string): SavedTrial | undefined {
 export function useSaveToggle(trial: TrialReference): { isSaved: boolean; toggleSaved(): void } {
   const { t } = useTranslation('trials');
   const savedTrial = useSavedTrial(trial.trialId);
+  const addedMessage = t(usePatient().isSelf ? 'saved.added' : 'saved.addedToOwnDiary');
   const saveMutation = useLocalMutation(saveTrial);
   const removeMutation = useLocalMutation(removeSavedTrial);
 
@@ -33,7 +35,7 @@ export function useSaveToggle(trial: TrialReference): { isSaved: boolean; toggle
           showToast(t(isQuestionKept ? 'saved.removedKeepingQuestion' : 'saved.removed')),
       });
     } else {
-      saveMutation.mutate(trial, { onSuccess: () => showToast(t('saved.added')) });
+      saveMutation.mutate(trial, { onSuccess: () => showToast(addedMessage) });
     }
   }
 

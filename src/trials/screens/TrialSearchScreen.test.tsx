@@ -102,6 +102,15 @@ it('keeps earlier details when another is chosen', async () => {
   });
 });
 
+it('tells a carer whose diary a saved trial is in', async () => {
+  const device = await createCarerDevice({ areas: ['questions'], permission: 'read' });
+  await renderApp(addTrials(device, TABLET), '/trials');
+
+  await pressControl(`Save ${TABLET.title}`);
+
+  expect(await screen.findByText('Saved in your own diary, under Questions')).toBeOnTheScreen();
+});
+
 describe('birth year', () => {
   it('is saved to the profile', async () => {
     const device = await createDevice([TABLET], { birthYear: null });
