@@ -18,8 +18,8 @@ import { QueryState } from '@/components/states';
 import { formatDate, joinDetails } from '@/i18n/format';
 import { formatAppointment } from '@/questions/links';
 import { carryQuestionsForward } from '@/questions/repository';
-import { useLocalMutation, useLocalQuery } from '@/session/localData';
 import { ReadOnlyScreen } from '@/records/ReadOnlyScreen';
+import { useLocalMutation, useLocalQuery } from '@/session/localData';
 import { usePatient } from '@/session/PatientContext';
 
 import { chooseDefaultTarget, getCarryForwardOptions } from '../carryForward';

@@ -8,9 +8,9 @@ import { FormCard } from '@/forms/FormCard';
 import { TextField } from '@/forms/TextField';
 import { formatDate, formatTime } from '@/i18n/format';
 
-import { RecordAttachments } from '../components/RecordAttachments';
 import { AppointmentField } from './AppointmentField';
 import type { QuestionForm } from './questionForm';
+import { RecordAttachments } from '../components/RecordAttachments';
 
 /** A new question can be typed, or spoken as a voice note. */
 export function NewQuestionFields({ form, recordId }: { form: QuestionForm; recordId: string }) {

@@ -4,9 +4,9 @@ import { ChoiceField } from '@/forms/ChoiceField';
 import { FormCard } from '@/forms/FormCard';
 import { TextField } from '@/forms/TextField';
 
-import { RecordAttachments } from '../components/RecordAttachments';
 import { AppointmentField } from './AppointmentField';
 import type { QuestionForm } from './questionForm';
+import { RecordAttachments } from '../components/RecordAttachments';
 
 interface SavedQuestionFieldsProps {
   form: QuestionForm;
