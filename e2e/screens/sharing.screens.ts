@@ -58,7 +58,7 @@ test('summary link', async ({ page }) => {
 
 test('shared diary', async ({ page }) => {
   await signIn(page, SEEDED_CARER);
-  await findText(page, 'Sam’s diary').waitFor();
+  await findText(page, 'MRI results').waitFor();
   await captureScreen(page, 'patient-picker');
   await page.getByRole('radio', { name: 'My own diary' }).click();
   await findText(page, 'You are looking at your own diary').waitFor();
