@@ -1,1 +1,0 @@
-export { healthConnect as healthStore } from './healthConnect';
