@@ -20,6 +20,10 @@ test('saved files', async ({ page }) => {
   await captureScreen(page, 'files');
   await pressButton(page, 'Open Letter, page 1');
   await captureScreen(page, 'image-viewer');
+  await pressButton(page, 'Next photo');
+  await expect(findText(page, '2 of 2')).toBeVisible();
+  await pressButton(page, 'Zoom in');
+  await captureScreen(page, 'image-viewer-zoomed');
   await pressButton(page, 'Back');
   await pressButton(page, /^The nurse’s advice/);
   await pressButton(page, 'Play The nurse’s advice');
@@ -40,7 +44,8 @@ test('adding files', async ({ page }) => {
   await captureScreen(page, 'files-empty-while-recording');
   await pressButton(page, 'Stop and save');
   await pressButton(page, /^Voice note, /);
-  await expect(findText(page, /^(Not synced|Upload)/)).toHaveCount(0);
+  await expect(findText(page, '1 of 10')).toBeVisible();
+  await expect(findText(page, /^(Voice note saved|Not synced|Upload)/)).toHaveCount(0);
 
   await page.route('**/attachments/*/content?*', (route) => route.abort());
   const emptyPdf = { ...buildPdf('Results.pdf'), buffer: Buffer.alloc(0) };
@@ -48,10 +53,12 @@ test('adding files', async ({ page }) => {
   await expect(page.getByRole('dialog')).toBeVisible();
   await captureScreen(page, 'attachment-refused');
   await pressButton(page, 'OK');
-  await expect(findText(page, 'Upload failed')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await captureScreen(page, 'attachment-upload-failed');
   await pressButton(page, 'Options for Scan report');
   await captureScreen(page, 'attachment-options');
+  await pressButton(page, 'Rename');
+  await captureScreen(page, 'attachment-rename');
 });
 
 test('a file without a record', async ({ page }) => {

@@ -29,7 +29,7 @@ export async function buildRotatedPhoto(page: Page): Promise<FilePayload> {
     const context = canvas.getContext('2d')!;
     const image = context.createImageData(canvas.width, canvas.height);
     for (let offset = 0; offset < image.data.length; offset += 4) {
-      image.data.fill(180 + 48 * Math.random(), offset, offset + 3);
+      image.data.fill(180 + 56 * Math.random(), offset, offset + 3);
       image.data[offset + 3] = 255;
     }
     context.putImageData(image, 0, 0);

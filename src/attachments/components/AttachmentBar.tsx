@@ -79,7 +79,7 @@ function BarButton({ type, isDisabled, onPress }: BarButtonProps) {
 const useStyles = createThemedStyles(({ colors }) => ({
   button: {
     flexGrow: 1,
-    minWidth: '22%',
+    flexBasis: '22%',
     alignItems: 'center',
     gap: 2,
     paddingHorizontal: spacing.xs,
@@ -87,5 +87,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.card,
     backgroundColor: colors.card,
   },
-  narrowButton: { minWidth: '48%' },
+  narrowButton: { flexBasis: 'auto', minWidth: '48%' },
 }));

@@ -12,7 +12,7 @@ import type { Attachment } from '../repository';
 import { FileRowLayout } from './FileRowLayout';
 import { OptionsButton } from './OptionsButton';
 import { Thumbnail } from './Thumbnail';
-import { UploadBadge, UploadFailureNotice } from './UploadStatus';
+import { UploadBadge, UploadFailureNotices } from './UploadStatus';
 
 interface AttachmentListProps {
   attachments: Attachment[];
@@ -23,16 +23,19 @@ export function AttachmentList({ attachments, canEdit }: AttachmentListProps) {
   const { accountId } = useAccount();
   if (attachments.length === 0) return null;
   return (
-    <ListCard>
-      {attachments.map((attachment) => (
-        <AttachmentRow
-          key={attachment.id}
-          attachment={attachment}
-          // A carer changes only the files that they added.
-          canEdit={canEdit && [attachment.ownerId, attachment.authorId].includes(accountId)}
-        />
-      ))}
-    </ListCard>
+    <>
+      <ListCard>
+        {attachments.map((attachment) => (
+          <AttachmentRow
+            key={attachment.id}
+            attachment={attachment}
+            // A carer changes only the files that they added.
+            canEdit={canEdit && [attachment.ownerId, attachment.authorId].includes(accountId)}
+          />
+        ))}
+      </ListCard>
+      <UploadFailureNotices attachments={attachments} />
+    </>
   );
 }
 
@@ -49,24 +52,20 @@ function AttachmentRow({ attachment, canEdit }: { attachment: Attachment; canEdi
       onPress={shareFile}
     />
   );
+  if (attachment.kind === 'voice') {
+    return <VoiceNoteRow attachment={attachment} trailing={trailing} />;
+  }
   return (
-    <>
-      {attachment.kind === 'voice' ? (
-        <VoiceNoteRow attachment={attachment} trailing={trailing} />
-      ) : (
-        <FileRowLayout
-          title={attachment.title}
-          leading={<Thumbnail attachment={attachment} />}
-          trailing={trailing}
-          onPress={openFile}
-        >
-          <AppText variant="secondary" color="muted">
-            {isPreparing ? t('opening') : describeAttachment(attachment)}
-          </AppText>
-          <UploadBadge attachment={attachment} />
-        </FileRowLayout>
-      )}
-      <UploadFailureNotice attachment={attachment} />
-    </>
+    <FileRowLayout
+      title={attachment.title}
+      leading={<Thumbnail attachment={attachment} />}
+      trailing={trailing}
+      onPress={openFile}
+    >
+      <AppText variant="secondary" color="muted">
+        {isPreparing ? t('opening') : describeAttachment(attachment)}
+      </AppText>
+      <UploadBadge attachment={attachment} />
+    </FileRowLayout>
   );
 }

@@ -22,11 +22,7 @@ export function OptionsButton({ attachment, onShare }: OptionsButtonProps) {
   const { t } = useTranslation(['attachments', 'common']);
   const { title } = attachment;
   const [isRenaming, setIsRenaming] = useState(false);
-  const deletion = useLocalMutation(async (store) => {
-    await deleteRecord(store, 'attachments', attachment.id);
-    // An onSuccess callback would be dropped, because the deletion unmounts this button.
-    showToast(t('options.deleted'));
-  });
+  const deletion = useLocalMutation((store) => deleteRecord(store, 'attachments', attachment.id));
 
   async function showOptions() {
     const choice = await showDialog({
@@ -49,7 +45,12 @@ export function OptionsButton({ attachment, onShare }: OptionsButtonProps) {
       message: t('options.deleteMessage'),
       confirmLabel: t('common:delete'),
     });
-    if (isConfirmed) deletion.mutate();
+    if (!isConfirmed) return;
+    // Deleting unmounts this button, which would drop an onSuccess. The mutation shows a failure.
+    await deletion
+      .mutateAsync()
+      .then(() => showToast(t('options.deleted')))
+      .catch(() => {});
   }
 
   return (

@@ -1,26 +1,28 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { Notice } from '@/components/Notice';
 import { ProgressBar } from '@/components/ProgressBar';
 import { SyncBadge } from '@/sync/components/SyncBadge';
-import { spacing } from '@/theme/tokens';
 
 import { describeUploadError } from '../messages';
 import type { Attachment } from '../repository';
-import { type UploadStatus, useUploadStatuses } from '../transfer/UploadQueue';
+import { type UploadStatus, type UploadStatuses, useUploadStatuses } from '../transfer/UploadQueue';
 import { retryUploads } from '../transfer/useUploadQueue';
 
-function useUploadStatus({ id, uploadState }: Attachment): UploadStatus | undefined {
-  return useUploadStatuses((statuses) => (uploadState === 'pending' ? statuses[id] : undefined));
+function getUploadStatus(
+  statuses: UploadStatuses,
+  { id, uploadState }: Attachment,
+): UploadStatus | undefined {
+  return uploadState === 'pending' ? statuses[id] : undefined;
 }
 
 /** Shows nothing for a draft, or once the server has both the row and its file. */
 export function UploadBadge({ attachment }: { attachment: Attachment }) {
   const { t } = useTranslation('attachments');
-  const status = useUploadStatus(attachment);
+  const status = useUploadStatuses((statuses) => getUploadStatus(statuses, attachment));
   switch (status?.state) {
     case 'uploading':
       return (
@@ -32,7 +34,7 @@ export function UploadBadge({ attachment }: { attachment: Attachment }) {
         </>
       );
     case 'failed':
-      return <Badge tone="red" icon="alert-circle-outline" label={t('upload.failed')} />;
+      return <Badge tone="amber" icon="cloud-alert-outline" label={t('upload.failed')} />;
     case 'onOtherDevice':
       return <Badge icon="cellphone" label={t('upload.onOtherPhone')} />;
     default: {
@@ -42,22 +44,24 @@ export function UploadBadge({ attachment }: { attachment: Attachment }) {
   }
 }
 
-export function UploadFailureNotice({ attachment }: { attachment: Attachment }) {
+/** One notice for each cause, however many of attachments it has stopped. */
+export function UploadFailureNotices({ attachments }: { attachments: Attachment[] }) {
   const { t } = useTranslation();
-  const status = useUploadStatus(attachment);
-  if (status?.state !== 'failed') return null;
-  return (
-    <View style={styles.notice}>
-      <Notice
-        tone="amber"
-        icon="cloud-alert-outline"
-        message={describeUploadError(status.error)}
-        action={{ label: t('retry'), onPress: retryUploads }}
-      />
-    </View>
+  const messages = useUploadStatuses(
+    useShallow((statuses) =>
+      attachments
+        .map((attachment) => getUploadStatus(statuses, attachment))
+        .filter((status) => status?.state === 'failed')
+        .map(({ error }) => describeUploadError(error)),
+    ),
   );
+  return [...new Set(messages)].map((message) => (
+    <Notice
+      key={message}
+      tone="amber"
+      icon="cloud-alert-outline"
+      message={message}
+      action={{ label: t('retry'), onPress: retryUploads }}
+    />
+  ));
 }
-
-const styles = StyleSheet.create({
-  notice: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
-});

@@ -8,7 +8,7 @@ import { sharedPatients } from '@/db/schema/people';
 import type { FileContext } from '../context';
 import { MAX_DOWNLOAD_CACHE_BYTES } from '../limits';
 
-export interface UnusedFile {
+interface FileWithoutRow {
   path: string;
   /** A changed grant drops a carer's rows until the next pull, so this file's row may return. */
   needsCompleteSync: boolean;
@@ -19,17 +19,20 @@ const MATCH_ATTACHMENT = and(
   eq(attachments.id, localFiles.attachmentId),
 );
 
-/** Lists files whose rows are gone, and the least recently used downloads beyond the cache's size. */
-export async function listUnusedFiles(db: Db): Promise<UnusedFile[]> {
-  return [...(await listFilesWithoutRows(db)), ...(await listExcessDownloads(db))];
+/** Much cheaper than looking for unused files, which appear only when these tables change. */
+export function countFileRows(db: Db): Promise<number[]> {
+  return Promise.all([db.$count(attachments), db.$count(localFiles)]);
 }
 
-/** runSync resolves to whether a sync has just succeeded. */
+/**
+ * Deletes files whose rows are gone, and the least recently used downloads beyond the cache's size.
+ * runSync resolves to whether a sync has just succeeded.
+ */
 export async function deleteUnusedFiles(
   { services: { fileStorage }, database: { db } }: FileContext,
   runSync: () => Promise<boolean>,
 ): Promise<void> {
-  const needsSync = (await listUnusedFiles(db)).some((file) => file.needsCompleteSync);
+  const needsSync = (await listFilesWithoutRows(db)).some((file) => file.needsCompleteSync);
   const isSynced = needsSync && (await runSync());
   for (const { path, needsCompleteSync } of await listFilesWithoutRows(db)) {
     if (needsCompleteSync && !isSynced) continue;
@@ -45,7 +48,7 @@ export async function deleteUnusedFiles(
   }
 }
 
-async function listFilesWithoutRows(db: Db): Promise<UnusedFile[]> {
+async function listFilesWithoutRows(db: Db): Promise<FileWithoutRow[]> {
   const rows = await db
     .select({ path: localFiles.path, origin: localFiles.origin, patientId: sharedPatients.id })
     .from(localFiles)
@@ -58,7 +61,7 @@ async function listFilesWithoutRows(db: Db): Promise<UnusedFile[]> {
   }));
 }
 
-async function listExcessDownloads(db: Db): Promise<UnusedFile[]> {
+function listExcessDownloads(db: Db): Promise<{ path: string }[]> {
   // After a server restore, a download can be the only copy until it is uploaded again.
   const evictableBytes = sql`CASE WHEN ${attachments.uploadState} = 'uploaded'
     AND ${attachments.syncState} = 'synced' THEN ${attachments.sizeBytes} ELSE 0 END`;
@@ -75,11 +78,10 @@ async function listExcessDownloads(db: Db): Promise<UnusedFile[]> {
     .leftJoin(attachments, MATCH_ATTACHMENT)
     .where(eq(localFiles.origin, 'download'))
     .as('downloads');
-  const rows = await db
+  return db
     .select({ path: downloads.path })
     .from(downloads)
     .where(
       and(gt(downloads.evictableBytes, 0), gt(downloads.totalBytes, MAX_DOWNLOAD_CACHE_BYTES)),
     );
-  return rows.map(({ path }) => ({ path, needsCompleteSync: false }));
 }

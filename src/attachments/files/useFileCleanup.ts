@@ -1,24 +1,21 @@
-import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useLocalQuery } from '@/session/localData';
 import { requestSync, useSyncStatus } from '@/sync/syncStatus';
 
 import { useFileContext } from '../context';
-import { deleteUnusedFiles, listUnusedFiles } from './cleanup';
+import { countFileRows, deleteUnusedFiles } from './cleanup';
 
-/** Deletes unused files as they appear. One that cannot be deleted stays listed for the next run. */
+/** Deletes unused files at start-up, and whenever the number of attachments or files changes. */
 export function useFileCleanup(): void {
   const context = useFileContext();
-  const unusedFiles = useLocalQuery(['unusedFiles'], ({ db }) => listUnusedFiles(db)).data;
+  const rowCounts = useLocalQuery(['fileRowCounts'], ({ db }) => countFileRows(db)).data;
   const hasSyncError = useSyncStatus((status) => status.error !== null);
-  const { mutate: runCleanup } = useMutation({
-    mutationFn: () => deleteUnusedFiles(context, runSync),
-  });
 
   useEffect(() => {
-    if (unusedFiles?.length) runCleanup();
-  }, [unusedFiles, hasSyncError, runCleanup]);
+    // A file that cannot be deleted is found again by the next run.
+    if (rowCounts) deleteUnusedFiles(context, runSync).catch(() => {});
+  }, [context, rowCounts, hasSyncError]);
 }
 
 async function runSync(): Promise<boolean> {

@@ -90,8 +90,9 @@ export class RecordingController {
   abandonRecording({ deletesTake }: { deletesTake: boolean }): Promise<void> {
     return this.mutex.runExclusive(async () => {
       const stopped = await this.stopTake();
-      if (stopped && deletesTake)
+      if (stopped && deletesTake) {
         await this.context.services.recorder.deleteTake(stopped.take.name);
+      }
     });
   }
 

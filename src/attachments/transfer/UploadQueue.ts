@@ -23,7 +23,9 @@ export type UploadStatus =
   | { state: 'onOtherDevice' };
 
 /** By attachment id. An attachment that is waiting for its turn has none. */
-export const useUploadStatuses = create<Record<string, UploadStatus | undefined>>(() => ({}));
+export type UploadStatuses = Record<string, UploadStatus | undefined>;
+
+export const useUploadStatuses = create<UploadStatuses>(() => ({}));
 
 /** The queue itself: the rows, of every patient, that the server has without their files. */
 export function listPendingUploads(db: Db): Promise<Attachment[]> {

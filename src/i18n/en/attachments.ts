@@ -6,8 +6,8 @@ export const attachments = {
   kinds: { voice: 'Voice note', image: 'Photo', pdf: 'PDF' },
   defaultTitle: '{{kind}}, {{date}} {{time}}',
   partTitle: '{{title}} (part {{number}})',
-  kilobytes: '{{size}} KB',
-  megabytes: '{{size}} MB',
+  kilobytes: '{{size}}\u00a0KB',
+  megabytes: '{{size}}\u00a0MB',
   openSettings: 'Open settings',
   shareFile: 'Share {{title}}',
   bar: {
@@ -112,18 +112,18 @@ export const attachments = {
   },
   /** Keyed by the API's error codes. */
   uploadErrors: {
-    network: 'The connection dropped. The file is safe on this phone, and we will keep trying.',
+    network: 'The connection dropped. Your files are safe on this phone, and we will keep trying.',
     file_incomplete: 'Only part of it arrived. It is safe on this phone, and we will keep trying.',
     file_empty: 'It arrived empty. We will keep trying.',
     checksum_mismatch: 'It arrived damaged. We will keep trying.',
     storage_full:
-      'Linnet’s storage is full. The file is safe on this phone, and we will keep trying.',
+      'Linnet’s storage is full. Your files are safe on this phone, and we will keep trying.',
     file_too_large: 'This file is too large to upload. It stays on this phone.',
     file_type_mismatch:
       'This is not the kind of file that it seemed to be. It stays on this phone.',
     audio_too_long: 'This voice note is longer than 10 minutes. It stays on this phone.',
     forbidden: 'You can no longer add to this person’s diary.',
-    unknown: 'The file is safe on this phone, and we will keep trying.',
+    unknown: 'Your files are safe on this phone, and we will keep trying.',
   },
   files: {
     title: 'All files',
