@@ -8,8 +8,12 @@ import { attachments } from '@/i18n/en/attachments';
 
 import { MAX_ATTACHMENTS_PER_RECORD } from './limits';
 
+export function describeLimit(): string {
+  return t('attachments:limitReached', { maximum: MAX_ATTACHMENTS_PER_RECORD });
+}
+
 export function showLimitToast(): void {
-  showToast(t('attachments:limitReached', { maximum: MAX_ATTACHMENTS_PER_RECORD }), 'refusal');
+  showToast(describeLimit(), 'refusal');
 }
 
 export function showErrorDialog(title: string, message: string): void {

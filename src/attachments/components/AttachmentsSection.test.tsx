@@ -29,6 +29,22 @@ describe('a record with ten attachments', () => {
   });
 });
 
+it('gives both reasons when one file is empty and another is the eleventh', async () => {
+  const { createPickedFile, services } = fixture;
+  const emptyFile = createPickedFile('empty.pdf', new Uint8Array());
+  services.filePicker.pickPdfs.mockResolvedValue([
+    emptyFile,
+    createPickedFile(),
+    createPickedFile(),
+  ]);
+  await fixture.addRemoteFiles(9);
+  await renderApp(fixture, fixture.path);
+
+  await pressControl('Add a PDF');
+
+  expect(await screen.findByText(/is empty.*can hold 10 attachments/)).toBeVisible();
+});
+
 describe('adding photos', () => {
   beforeEach(async () => {
     await renderApp(fixture, fixture.path);

@@ -9,7 +9,12 @@ import { useStore } from '@/session/localData';
 
 import { useFileContext } from '../context';
 import { importFiles, type ImportResult } from '../files/importFiles';
-import { showCameraDeniedDialog, showErrorDialog, showLimitToast } from '../messages';
+import {
+  describeLimit,
+  showCameraDeniedDialog,
+  showErrorDialog,
+  showLimitToast,
+} from '../messages';
 import { countFreeSlots, type Parent } from '../repository';
 
 export interface FileImport {
@@ -61,9 +66,12 @@ async function pickImages(filePicker: FilePicker, maxCount: number): Promise<Pic
 }
 
 function showResult({ addedCount, hasReachedLimit, refusals }: ImportResult): void {
-  if (hasReachedLimit) showLimitToast();
-  if (refusals.length > 0) showErrorDialog(t('attachments:refusals.title'), refusals.join('\n\n'));
-  if (addedCount > 0 && !hasReachedLimit && refusals.length === 0) {
+  if (refusals.length > 0) {
+    const lines = hasReachedLimit ? [...refusals, describeLimit()] : refusals;
+    showErrorDialog(t('attachments:refusals.title'), lines.join('\n\n'));
+  } else if (hasReachedLimit) {
+    showLimitToast();
+  } else if (addedCount > 0) {
     showToast(t('attachments:added', { count: addedCount }));
   }
 }
