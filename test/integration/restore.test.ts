@@ -21,10 +21,14 @@ let lostAccountPhone: SimulatedDevice;
 /** Follows "Backup and restore" in docs/deployment.md. */
 function restoreBackup(backup: Buffer) {
   execFileSync('pg_restore', ['--clean', '--dbname', server.databaseUrl], { input: backup });
-  execFileSync('poetry', ['run', 'linnet', 'finish-restore'], {
-    cwd: 'server',
-    env: { ...process.env, DATABASE_URL: server.databaseUrl },
-  });
+  // The command needs the settings that the dev entry point gave the server.
+  const script = [
+    'import subprocess',
+    'from dev.environment import apply_defaults',
+    `apply_defaults(${new URL(server.apiUrl).port}, "restore")`,
+    'subprocess.run(["linnet", "finish-restore"], check=True)',
+  ];
+  execFileSync('poetry', ['run', 'python', '-c', script.join('\n')], { cwd: 'server' });
 }
 
 beforeAll(async () => {
