@@ -23,7 +23,7 @@ export async function exportDocument(page: Page) {
   const popup = page.waitForEvent('popup');
   await pressButton(page, 'Make a PDF');
   const documentPage = await popup;
-  await documentPage.locator('footer').waitFor();
+  await documentPage.waitForURL(/^blob:/);
   return documentPage;
 }
 

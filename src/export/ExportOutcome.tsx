@@ -69,7 +69,7 @@ function MissingFilesNotice({ files }: { files: MissingFile[] }) {
                 {title}
               </AppText>
             ))}
-            <AppText variant="secondary">{reason}</AppText>
+            <AppText variant="secondary">{t(`missingFiles.reasons.${reason}`)}</AppText>
           </View>
         ))}
         {unlistedCount > 0 && (

@@ -1,7 +1,7 @@
+import { hasErrorCode } from '@/api/errors';
 import type { TableName } from '@/api/generated/types.gen';
 import { type FileContext, getStore } from '@/attachments/context';
 import { readAttachment } from '@/attachments/files/localFiles';
-import { describeOpenError } from '@/attachments/messages';
 import { extractContent } from '@/db/rows';
 import type { Store } from '@/db/store';
 import { type StoredRecord, TABLE_NAMES } from '@/db/tables';
@@ -27,8 +27,7 @@ export interface ExportProgress {
 export interface MissingFile {
   attachmentId: string;
   title: string;
-  /** In the user's words. */
-  reason: string;
+  reason: 'offline' | 'notUploaded' | 'failed';
 }
 
 export interface Archive {
@@ -93,7 +92,7 @@ async function addAttachments(
     const message = t('dataExport:progress.files', { number: index + 1, total });
     onProgress({ fraction: (FILES_FRACTION * index) / total, message });
     const bytes = await readAttachment(context, attachment).catch((error) => {
-      missingFiles.push({ attachmentId: id, title, reason: describeOpenError(error) });
+      missingFiles.push({ attachmentId: id, title, reason: classifyError(error) });
       return null;
     });
     throwIfAborted(signal);
@@ -139,6 +138,11 @@ async function addTable(zip: ZipWriter, store: Store, table: TableName): Promise
   entry.end();
 }
 
+function classifyError(error: unknown): MissingFile['reason'] {
+  if (hasErrorCode(error, 'network')) return 'offline';
+  return hasErrorCode(error, 'file_not_uploaded') ? 'notUploaded' : 'failed';
+}
+
 function toArchiveRow(record: StoredRecord<TableName>): object {
   const { id, authorId, createdAt, updatedAt, syncState } = record;
   return { id, authorId, createdAt, updatedAt, syncState, content: extractContent(record) };
@@ -152,7 +156,9 @@ function renderReadme(missingFiles: MissingFile[]): string {
   const lines: string[] = [t('dataExport:readme.introduction', { date: formatDate(Date.now()) })];
   if (missingFiles.length > 0) {
     lines.push('', `${t('dataExport:missingFiles.title', { count: missingFiles.length })}:`);
-    for (const { title, reason } of missingFiles) lines.push(`- ${title}: ${reason}`);
+    for (const { title, reason } of missingFiles) {
+      lines.push(`- ${title}: ${t(`dataExport:missingFiles.reasons.${reason}`)}`);
+    }
   }
   return `${lines.join('\n')}\n`;
 }

@@ -67,10 +67,10 @@ export async function renderDocument(store: Store): Promise<string> {
           ${renderText('', t('dataExport:document.exportedAt', { dateTime: formatDateTime(Date.now()) }))}
           ${renderText('muted', t('dataExport:document.origin'))}
         </header>
-        ${sections}
-        <footer>
+        <aside>
           ${renderText('', emptyNote)} ${renderText('muted', t('dataExport:document.scope'))}
-        </footer>
+        </aside>
+        ${sections}
       </body>
     </html>`.toString();
 }

@@ -31,8 +31,8 @@ export const STYLES = html`<style>
     border-radius: 12pt;
     background: ${tones.accent.tint};
   }
-  footer {
-    margin-top: 20pt;
+  aside {
+    margin-top: 8pt;
     font-size: 9.5pt;
   }
   h1 {
@@ -86,7 +86,7 @@ export const STYLES = html`<style>
   }
   .label {
     flex: none;
-    width: 25%;
+    width: 28%;
     padding-right: 10pt;
   }
   .body {
@@ -96,6 +96,9 @@ export const STYLES = html`<style>
     margin: 8pt 0 2pt;
     font-size: 10pt;
     break-after: avoid;
+  }
+  .month {
+    break-inside: avoid;
   }
   .cell {
     display: inline-block;

@@ -11,6 +11,7 @@ import { listRecords } from '../repository';
 import { groupItems } from '../groupItems';
 import { renderItem, renderSubheading } from './layout';
 
+const KIND_ORDER: Tracker['builtIn'][] = ['seizure', 'symptom', 'mood', 'none'];
 const BAR_POINTS_PER_UNIT = 5;
 
 type CarerNames = Map<string, string | null>;
@@ -22,7 +23,10 @@ export async function renderTrackers(store: Store): Promise<Html[]> {
     (await listCarers(store)).map(({ id, displayName }) => [id, displayName]),
   );
 
-  return (await listRecords(store, 'trackers')).map((tracker) => {
+  const trackers = await listRecords(store, 'trackers', ({ builtIn }) =>
+    KIND_ORDER.indexOf(builtIn),
+  );
+  return trackers.map((tracker) => {
     const entries = entriesByTracker.get(tracker.id) ?? [];
     const months = groupItems(entries, ({ recordedAt }) => toCalendarDate(recordedAt).slice(0, 7));
     return html`<div>
@@ -50,8 +54,12 @@ function renderMonth(tracker: Tracker, entries: Entry[], carerNames: CarerNames)
   const detailedEntries = entries.filter(
     ({ note, authorId, ownerId }) => note || authorId !== ownerId,
   );
-  return html`<h4>${formatDate(entries[0]!.recordedAt, 'monthYear')}</h4>
-    <div>${entries.map((entry) => renderCell(tracker, entry))}</div>
+  // The name is repeated, because a tracker can run over several pages.
+  const heading = joinDetails(tracker.name, formatDate(entries[0]!.recordedAt, 'monthYear'));
+  return html`<div class="month">
+      <h4>${heading}</h4>
+      ${entries.map((entry) => renderCell(tracker, entry))}
+    </div>
     <div class="notes">
       ${detailedEntries.map((entry) => renderEntry(tracker, entry, carerNames))}
     </div>`;

@@ -16,9 +16,9 @@ const METRICS = zWearableMetric.options;
 /** Each source has its own table, so that no day is counted twice. */
 export async function renderWearables(store: Store): Promise<Html[]> {
   const sources = groupItems(await listMonthlyAverages(store), ({ source }) => source);
-  return [...sources.values()].map((averages) => {
+  return [...sources].map(([source, averages]) => {
     const months = groupItems(averages, ({ month }) => month);
-    const sourceName = t(`dataExport:document.sources.${averages[0]!.source}`);
+    const sourceName = t(`dataExport:document.sources.${source}`);
     return html`${renderSubheading(sourceName, t('dataExport:document.dailyAverage'))}
       <table>
         <thead>

@@ -33,6 +33,11 @@ export const dataExport = {
     title_one: '1 file could not be included',
     title_other: '{{count}} files could not be included',
     message: 'Everything else is in your copy.',
+    reasons: {
+      offline: 'Not on this phone yet. Connect to the internet, then try again.',
+      notUploaded: 'Still on another phone. Open Linnet there while it is online, then try again.',
+      failed: 'Something went wrong. Please try again.',
+    },
     more: 'And {{count}} more. They are listed inside the copy.',
     share: 'Save it anyway',
   },

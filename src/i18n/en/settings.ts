@@ -26,7 +26,7 @@ export const settings = {
     enablePrompt: 'Switch on App lock',
     unlockPrompt: 'Unlock Linnet',
     lockedTitle: 'Linnet is locked',
-    lockedMessage: 'Open it the same way that you unlock your phone.',
+    lockedMessage: 'Use your face, fingerprint or passcode.',
     unlock: 'Unlock',
     useCode: 'Use an e-mail code instead',
   },

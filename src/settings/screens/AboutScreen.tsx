@@ -6,6 +6,7 @@ import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
 import { Section } from '@/components/Section';
+import { openWebPage } from '@/trials/externalLinks';
 
 import { LogoHeading } from '../components/LogoHeading';
 import { SettingsPage } from '../components/SettingsPage';
@@ -16,7 +17,12 @@ const PRIVACY_TOPICS = [
   { key: 'people', icon: 'account-heart-outline', tone: 'plum' },
 ] as const;
 
-const CREDIT_KEYS = ['trials', 'towns', 'conditions', 'benefits'] as const;
+const CREDITS = [
+  { key: 'trials', url: 'https://clinicaltrials.gov' },
+  { key: 'towns', url: 'https://www.geonames.org' },
+  { key: 'conditions', url: null },
+  { key: 'benefits', url: null },
+] as const;
 
 export function AboutScreen() {
   const { t } = useTranslation(['settings', 'common']);
@@ -41,11 +47,12 @@ export function AboutScreen() {
       </Section>
       <Section title={t('about.creditsTitle')}>
         <ListCard>
-          {CREDIT_KEYS.map((key) => (
+          {CREDITS.map(({ key, url }) => (
             <ListRow
               key={key}
               title={t(`about.credits.${key}.title`)}
               subtitle={t(`about.credits.${key}.text`)}
+              onPress={url ? () => openWebPage(url) : undefined}
             />
           ))}
         </ListCard>

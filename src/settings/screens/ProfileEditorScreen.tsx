@@ -79,7 +79,7 @@ function ProfileFields({ control }: { control: Control<ProfileValues, unknown, P
           name="birthYear"
           label={t('profile.birthYear')}
           inputMode="numeric"
-          autoComplete="birthdate-year"
+          autoComplete="off"
           isOptional
         />
         <ChoiceField
