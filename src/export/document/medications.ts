@@ -6,8 +6,8 @@ import { formatDate, formatDateRange, joinDetails } from '@/i18n/format';
 import { html, type Html } from '@/i18n/html';
 import { describeMedication, describeTimes } from '@/medications/descriptions';
 
-import { listMonthlyDoseCounts, listRecords, type MonthlyDoseCount } from '../repository';
 import { groupItems } from '../groupItems';
+import { listMonthlyDoseCounts, listRecords, type MonthlyDoseCount } from '../repository';
 import { renderItem, renderSubheading } from './layout';
 
 export async function renderMedications(store: Store): Promise<Html[]> {

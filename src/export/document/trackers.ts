@@ -7,8 +7,8 @@ import { describeEntryValue, formatEntryValue } from '@/trackers/format';
 import { listCarers } from '@/trackers/repository';
 import type { Entry, Tracker } from '@/trackers/types';
 
-import { listRecords } from '../repository';
 import { groupItems } from '../groupItems';
+import { listRecords } from '../repository';
 import { renderItem, renderSubheading } from './layout';
 
 const KIND_ORDER: Tracker['builtIn'][] = ['seizure', 'symptom', 'mood', 'none'];

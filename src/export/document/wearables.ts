@@ -7,8 +7,8 @@ import { t } from '@/i18n';
 import { formatDate, formatNumber } from '@/i18n/format';
 import { html, type Html } from '@/i18n/html';
 
-import { listMonthlyAverages, type MonthlyAverage } from '../repository';
 import { groupItems } from '../groupItems';
+import { listMonthlyAverages, type MonthlyAverage } from '../repository';
 import { renderSubheading } from './layout';
 
 const METRICS = zWearableMetric.options;
