@@ -4,6 +4,7 @@ export const wearables = {
     'See your steps, sleep and resting heart rate beside your trackers. Linnet only reads them.',
   carerIntroduction:
     'These connections are for your own diary. Nothing from them goes into anyone else’s.',
+  sections: { phone: 'On this phone', account: 'From your Fitbit account' },
   today: 'Today',
   status: {
     notConnected: 'Not connected',
@@ -47,7 +48,7 @@ export const wearables = {
   },
   appleHealth: {
     name: 'Apple Health',
-    open: 'Open Health',
+    open: 'Open Apple Health',
     empty:
       'Linnet may not have permission. In the Health app, tap your picture, then Apps, then Linnet, and switch on what you want to see here.',
   },
@@ -73,6 +74,7 @@ export const wearables = {
         'Linnet cannot connect to Fitbit at the moment. There is nothing you need to do.',
     },
   },
+  precedence: 'Your charts use Fitbit on days when {{name}} has no reading.',
   otherDevices: {
     title: 'Another watch or ring?',
     message: 'In its own app, switch on sharing with {{name}}. Its readings then appear here too.',

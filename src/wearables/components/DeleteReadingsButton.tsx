@@ -27,7 +27,7 @@ export function DeleteReadingsButton({ source, name }: { source: WearableSource;
   return (
     <Button
       label={t('deletion.action', { name })}
-      variant="plain"
+      variant="tinted"
       tone="muted"
       isCompact
       isLoading={deletion.isPending}

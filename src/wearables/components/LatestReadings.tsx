@@ -25,8 +25,9 @@ interface LatestReadingsProps {
 }
 
 export function LatestReadings({ source, permittedMetrics }: LatestReadingsProps) {
+  const isNarrow = useIsNarrowLayout();
   return (
-    <Column style={styles.list}>
+    <Column style={[styles.list, isNarrow && styles.narrowList]}>
       {zWearableMetric.options.map((metric) => (
         <Reading
           key={metric}
@@ -60,7 +61,7 @@ function Reading({ source, metric, isPermitted }: ReadingProps) {
           <Icon name={METRIC_ICONS[metric]} color={latest ? 'blue' : 'muted'} />
         </View>
       )}
-      <View style={styles.name}>
+      <View style={[styles.name, isNarrow && styles.narrowName]}>
         <AppText>{t(`metrics.${metric}`)}</AppText>
         <AppText variant="secondary" color="muted">
           {latest ? formatSampleDate(latest.date) : absenceText}
@@ -75,4 +76,6 @@ const styles = StyleSheet.create({
   list: { padding: spacing.lg },
   icon: { width: sizes.tile, alignItems: 'center' },
   name: { flexGrow: 1, maxWidth: '100%' },
+  narrowList: { paddingHorizontal: spacing.sm },
+  narrowName: { width: '100%' },
 });

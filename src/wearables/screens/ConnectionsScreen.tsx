@@ -18,8 +18,15 @@ export function ConnectionsScreen() {
     <OwnDataScope>
       <Screen header={<StackHeader title={t('title')} />}>
         <AppText color="muted">{t(isSelf ? 'introduction' : 'carerIntroduction')}</AppText>
-        <HealthStoreCard />
-        <FitbitCard />
+        <Section title={t('sections.phone')}>
+          <HealthStoreCard />
+        </Section>
+        <Section title={t('sections.account')}>
+          <FitbitCard />
+          <AppText variant="secondary" color="muted">
+            {t('precedence', { name })}
+          </AppText>
+        </Section>
         <Section title={t('otherDevices.title')}>
           <AppText variant="secondary" color="muted">
             {t('otherDevices.message', { name })}
