@@ -15,7 +15,7 @@ from linnet.settings import get_settings
 
 CALLBACK_PATH = "/fitbit/callback"
 _SCOPE_PREFIX = "https://www.googleapis.com/auth/googlehealth"
-_SCOPE_BY_METRIC = {
+SCOPE_BY_METRIC = {
     WearableMetric.STEPS: f"{_SCOPE_PREFIX}.activity_and_fitness.readonly",
     WearableMetric.SLEEP_MINUTES: f"{_SCOPE_PREFIX}.sleep.readonly",
     WearableMetric.RESTING_HEART_RATE: f"{_SCOPE_PREFIX}.health_metrics_and_measurements.readonly",
@@ -31,7 +31,7 @@ class TokenGrant(AccessToken):
     scope: str
 
     def list_metrics(self) -> list[WearableMetric]:
-        return [metric for metric, scope in _SCOPE_BY_METRIC.items() if scope in self.scope.split()]
+        return [metric for metric, scope in SCOPE_BY_METRIC.items() if scope in self.scope.split()]
 
 
 class RefreshingAuth(httpx.Auth):
@@ -69,7 +69,7 @@ def build_consent_url(state: str, code_verifier: str) -> str:
         "client_id": _get_credentials()["client_id"],
         "redirect_uri": _get_redirect_uri(),
         "response_type": "code",
-        "scope": " ".join(_SCOPE_BY_METRIC.values()),
+        "scope": " ".join(SCOPE_BY_METRIC.values()),
         # Together these make Google issue a refresh token on every consent.
         "access_type": "offline",
         "prompt": "consent",
