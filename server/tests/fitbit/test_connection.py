@@ -185,3 +185,11 @@ def test_revocation_is_retried_after_an_outage(patient, google):
     revoke_fitbit_token.apply([encrypt_token(refresh_token)], throw=False)
 
     assert google.scope_by_refresh_token == {}
+
+
+def test_account_deletion_revokes_the_token(patient, google):
+    connect_fitbit(patient)
+
+    patient.delete("/account").raise_for_status()
+
+    assert google.scope_by_refresh_token == {}

@@ -37,6 +37,7 @@ export function FitbitCard() {
 
   return (
     <>
+      <FitbitNotice {...controls} />
       <ListCard>
         {status ? (
           <SwitchRow
@@ -63,7 +64,6 @@ export function FitbitCard() {
           />
         )}
       </ListCard>
-      <FitbitNotice {...controls} />
       {connection === null && <DeleteReadingsButton source="fitbit" name={name} />}
     </>
   );
