@@ -45,7 +45,7 @@ class ConditionTerm(Base):
 
     id: Mapped[int] = mapped_column(primary_key=True, autoincrement=False)
     code: Mapped[str] = mapped_column(AsciiText)
-    # None for the classification's own terms, which are shown under the code's title.
+    # None if the code's title is shown instead.
     label: Mapped[str | None]
     tumour_type: Mapped[str | None]
     # Normalised words, separated by spaces.

@@ -28,6 +28,9 @@ _UNFINISHED_SPELLING_RULES = [
     (re.compile(r"(?<=..)ou$"), "or"),  # tumou
     (re.compile(r"(?<=..[bt])r$"), "er"),  # goitr
 ]
+_CAUSE_CLAUSE = re.compile(
+    r"\b(?:after|because of|caused by|due to|following|(?<!suffer )(?<!suffering )from|since)\b.*"
+)
 _LIGATURES = str.maketrans({"æ": "ae", "œ": "oe"})
 _APOSTROPHE = re.compile(r"['’‘ʼ`´]")
 _COMBINING_MARK = re.compile(r"[\u0300-\u036f]")
@@ -46,6 +49,12 @@ def split_words(text: str) -> list[str]:
             words.append(_fold_spelling(word))
         previous_word = word
     return words
+
+
+def find_cause_words(text: str) -> list[str]:
+    """Return the normalised words of a closing clause such as "after surgery"."""
+    clause = _CAUSE_CLAUSE.search(_fold_characters(text))
+    return split_words(clause.group()) if clause else []
 
 
 def fold_unfinished_spelling(word: str) -> str:

@@ -4,6 +4,8 @@ import math
 from collections.abc import Iterable
 from typing import NamedTuple
 
+from linnet.conditions.polarity import POLARITY_WORDS
+from linnet.conditions.terms import OFFICIAL_PRIORITY
 from linnet.conditions.vocabulary import CLOSE_SIMILARITY, QueryWord
 
 # A term that lacks a query word, other than a minor one, is listed only if it meets both.
@@ -15,6 +17,22 @@ MIN_RARE_WORD_TERM_COVERAGE = 0.45
 MIN_FRACTION_OF_BEST_SCORE = 0.4
 # Enough to win between similar matches, but not to put "Brain metastases" above "Brain cancer".
 PREFERRED_TUMOUR_FACTOR = 1.25
+# Enough to put "Sore throat" above "Throat cancer" for the query "throat".
+UNREQUESTED_NEOPLASM_FACTOR = 0.7
+
+_CANCER_WORDS = {
+    "cancer",
+    "cancerous",
+    "carcinoma",
+    "malignant",
+    "metastases",
+    "metastatic",
+    "mets",
+    "secondaries",
+}
+_NEOPLASM_WORDS = _CANCER_WORDS | {"tumor", "neoplasm"}
+# A shared "low" does not relate "low pulse" to "feeling low".
+_QUALIFIER_WORDS = POLARITY_WORDS | {"no", "not"}
 
 
 class Candidate(NamedTuple):
@@ -35,9 +53,12 @@ def rank_candidates(
 ) -> list[Candidate]:
     """Return the candidates that are worth listing, best first, with one for each condition."""
     scores = {candidate: _score_candidate(candidate, query_words) for candidate in candidates}
+    demoted_words = _CANCER_WORDS if prefers_tumour_types else _NEOPLASM_WORDS
     for candidate in scores:
         if prefers_tumour_types and candidate.tumour_type is not None:
             scores[candidate] *= PREFERRED_TUMOUR_FACTOR
+        if _has_unrequested_word(candidate, query_words, demoted_words):
+            scores[candidate] *= UNREQUESTED_NEOPLASM_FACTOR
     min_score = max(scores.values(), default=0) * MIN_FRACTION_OF_BEST_SCORE
     ranked: list[Candidate] = []
     for candidate in sorted(scores, key=lambda candidate: (-scores[candidate], candidate.id)):
@@ -66,7 +87,7 @@ def _score_candidate(candidate: Candidate, query_words: list[QueryWord]) -> floa
         best_word, best = max(matches.items(), key=lambda match: match[1].similarity)
         matched_query_weight += query_word.weight * best.similarity
         matched_term_weights[best_word] = best.weight * math.sqrt(best.similarity)
-        has_close_match |= best.similarity >= CLOSE_SIMILARITY
+        has_close_match |= best.similarity >= CLOSE_SIMILARITY and best_word not in _QUALIFIER_WORDS
 
     query_coverage = matched_query_weight / sum(word.weight for word in query_words)
     term_coverage = min(1, sum(matched_term_weights.values()) / candidate.weight)
@@ -85,8 +106,18 @@ def _score_candidate(candidate: Candidate, query_words: list[QueryWord]) -> floa
     return candidate.priority * query_coverage * term_coverage**2
 
 
+def _has_unrequested_word(
+    candidate: Candidate, query_words: list[QueryWord], words: set[str]
+) -> bool:
+    """Return whether the term contains one of words that no query word stands for."""
+    return any(
+        not any(query_word.find_matches([word]) for query_word in query_words)
+        for word in words.intersection(candidate.words.split())
+    )
+
+
 def _is_duplicate(candidate: Candidate, listed: Candidate) -> bool:
     """An official entry adds nothing to a listed entry that has its code or a more exact one."""
-    if candidate.label is None:
-        return listed.code.startswith(candidate.code)
-    return candidate.label == listed.label
+    if candidate.priority <= OFFICIAL_PRIORITY and listed.code.startswith(candidate.code):
+        return True
+    return (candidate.label or candidate.title) == (listed.label or listed.title)

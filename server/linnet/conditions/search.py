@@ -4,7 +4,8 @@ from sqlalchemy import select, text
 from sqlalchemy.orm import Session
 
 from linnet.conditions.models import CatalogueVersion, ConditionCode
-from linnet.conditions.normalisation import split_words
+from linnet.conditions.normalisation import find_cause_words, split_words
+from linnet.conditions.polarity import collect_polarities
 from linnet.conditions.ranking import Candidate, rank_candidates
 from linnet.conditions.schemas import ConditionMatch
 from linnet.conditions.vocabulary import CLOSE_SIMILARITY, QueryWord, expand_words
@@ -13,8 +14,11 @@ from linnet.errors import ServiceUnavailableError
 MAX_RESULT_COUNT = 12
 MAX_QUERY_WORD_COUNT = 12
 
-# A category, then optionally a subcategory with or without its dot.
-_CODE = re.compile(r"([A-Z](?:\d[\dA-Z]|A\d))[.,]?([\dA-Z]{0,4})")
+_CATEGORY = r"([A-Z](?:\d[\dA-Z]|A\d))"
+# UK records pad a category that has no subcategory with an X, as in "I10X".
+_BARE_CODE = re.compile(rf"{_CATEGORY}(?:X|([\dA-Z]{{0,4}}))")
+_CODE_IN_TEXT = re.compile(rf"\b{_CATEGORY}\.(\d[\dA-Z]{{0,3}})\b")
+_ICD_NAME_OR_PUNCTUATION = re.compile(r"ICD\W*10(?:\W*CM)?|\W")
 
 _CANDIDATES_QUERY = text("""
     SELECT term.id, code, title, term.label, tumour_type, words, weight, priority,
@@ -51,8 +55,9 @@ def find_conditions(
 
 
 def _find_by_code(session: Session, query: str) -> list[ConditionMatch]:
-    """Return the code that query spells, followed by its subcategories."""
-    code_match = _CODE.fullmatch("".join(query.upper().split()))
+    """Return the code that query spells or contains, followed by its subcategories."""
+    bare_query = _ICD_NAME_OR_PUNCTUATION.sub("", query.upper())
+    code_match = _CODE_IN_TEXT.search(query.upper()) or _BARE_CODE.fullmatch(bare_query)
     if code_match is None:
         return []
     prefix = ".".join(filter(None, code_match.groups()))
@@ -67,7 +72,7 @@ def _find_by_code(session: Session, query: str) -> list[ConditionMatch]:
 
 def _find_by_name(session: Session, query: str, prefers_tumour_types: bool) -> list[ConditionMatch]:
     words = split_words(query)[:MAX_QUERY_WORD_COUNT]
-    query_words = expand_words(session, words)
+    query_words = expand_words(session, words, find_cause_words(query))
     key_words = [word for word in query_words if not word.is_minor] or query_words
     indexed_words = [word for word in key_words if word.prefix is None] or key_words
     all_clauses = _build_clauses(indexed_words, min_similarity=0)
@@ -81,8 +86,24 @@ def _find_by_name(session: Session, query: str, prefers_tumour_types: bool) -> l
             "any_word": " | ".join(close_clauses) or None,
         },
     )
-    candidates = rank_candidates(map(Candidate._make, rows), query_words, prefers_tumour_types)
-    return [_build_match(candidate, candidate.tumour_type) for candidate in candidates]
+    candidates = _exclude_opposites([Candidate._make(row) for row in rows], words)
+    ranked = rank_candidates(candidates, query_words, prefers_tumour_types)
+    return [_build_match(candidate, candidate.tumour_type) for candidate in ranked]
+
+
+def _exclude_opposites(candidates: list[Candidate], words: list[str]) -> list[Candidate]:
+    """Drop "Low magnesium" if words are "high magnesium" or a misspelt "hypermagnesaemia"."""
+    query_polarities = collect_polarities(words)
+    if not query_polarities:
+        return candidates
+    compatible_candidates = []
+    for candidate in candidates:
+        polarities = collect_polarities(
+            [*candidate.words.split(), *split_words(candidate.label or "")]
+        )
+        if not polarities or polarities & query_polarities:
+            compatible_candidates.append(candidate)
+    return compatible_candidates
 
 
 def _build_clauses(query_words: list[QueryWord], min_similarity: float) -> list[str]:

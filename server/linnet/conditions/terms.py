@@ -20,9 +20,12 @@ PRIORITY_BY_CODE_PREFIXES = {
 }
 # A synonym or inclusion term ranks just below a displayed name that matches as well.
 SYNONYM_FACTOR = 0.97
+# A longer inclusion term is a note for coders, and not a name.
+MAX_LABEL_WORD_COUNT = 4
 
 # The classification puts words that a diagnosis may omit in brackets.
 _OPTIONAL_TEXT = re.compile(r"\(.*?\)|\[.*?\]|not elsewhere classified")
+_CODING_QUALIFIER = re.compile(r" NOS| \([a-z].*?\)|,$")
 
 
 class Term(NamedTuple):
@@ -53,7 +56,7 @@ def list_terms(
         raise ValueError(f"Codes are not in ICD-10-CM: {', '.join(sorted(unknown_codes))}")
 
     for code, _, names in official_entries:
-        terms += _build_terms(code, names, _get_official_priority(code))
+        terms += _build_terms(code, names, _get_official_priority(code), label=None)
     return terms
 
 
@@ -90,14 +93,24 @@ def _build_terms(
     code: str,
     names: list[str],
     priority: float,
-    label: str | None = None,
+    label: str | None,
     tumour_type: str | None = None,
 ) -> Iterator[Term]:
-    """names[0] is the displayed name."""
+    """names[0] is label or, if label is None, the official title."""
     for index, name in enumerate(names):
         words = split_words(name)
         required_text, optional_count = _OPTIONAL_TEXT.subn(" ", name)
         required_words = split_words(required_text) if optional_count else words
         if required_words:
             factor = 1 if index == 0 else SYNONYM_FACTOR
-            yield Term(code, label, tumour_type, priority * factor, words, required_words)
+            term_label = label if label or index == 0 else _build_inclusion_label(code, name)
+            yield Term(code, term_label, tumour_type, priority * factor, words, required_words)
+
+
+def _build_inclusion_label(code: str, inclusion_term: str) -> str | None:
+    """Keep "Noonan syndrome" as the label, since its title is "Other congenital malformation…"."""
+    if code.startswith("F"):
+        # The mental health chapter includes obsolete names that would offend.
+        return None
+    label = _CODING_QUALIFIER.sub("", inclusion_term)
+    return label if label[0].isupper() and len(label.split()) <= MAX_LABEL_WORD_COUNT else None

@@ -14,6 +14,8 @@ UNKNOWN_WORD_WEIGHT = 6.0
 # The similarity of a word with one typo, or with its first five letters typed.
 CLOSE_SIMILARITY = 0.72
 MIN_COMPLETABLE_LENGTH = 3
+# "Seizures from a brain tumour" is a search for seizures.
+CAUSE_WEIGHT_FACTOR = 0.5
 
 
 @dataclass(frozen=True)
@@ -102,6 +104,8 @@ _ALTERNATIVES_QUERY = text("""
                   WHEN phonetic_key = dmetaphone(typed) THEN 0.62
                   ELSE 0.78
               END
+              -- With more wrong letters than this, it is another word that the catalogue lacks.
+              AND levenshtein(typed, word, 0, 1, 1) <= 3
             ORDER BY spelling_ratio * priority DESC
             LIMIT 4
         )
@@ -113,7 +117,7 @@ _ALTERNATIVES_QUERY = text("""
 """)
 
 
-def expand_words(session: Session, words: list[str]) -> list[QueryWord]:
+def expand_words(session: Session, words: list[str], cause_words: list[str]) -> list[QueryWord]:
     """Return one QueryWord for each distinct word of words, which are normalised."""
     alternatives_by_word: dict[str, dict[str, Alternative]] = {word: {} for word in words}
     parameters = {
@@ -135,12 +139,15 @@ def expand_words(session: Session, words: list[str]) -> list[QueryWord]:
 
     has_prefix = len(alternatives_by_word) > 1 and len(words[-1]) < MIN_COMPLETABLE_LENGTH
     return [
-        _build_query_word(alternatives, word if has_prefix and word == words[-1] else None)
+        QueryWord(
+            alternatives,
+            weight=_get_weight(alternatives) * (CAUSE_WEIGHT_FACTOR if word in cause_words else 1),
+            prefix=word if has_prefix and word == words[-1] else None,
+        )
         for word, alternatives in alternatives_by_word.items()
     ]
 
 
-def _build_query_word(alternatives: dict[str, Alternative], prefix: str | None) -> QueryWord:
+def _get_weight(alternatives: dict[str, Alternative]) -> float:
     best_alternative = next(iter(alternatives.values()), None)
-    weight = best_alternative.weight if best_alternative else UNKNOWN_WORD_WEIGHT
-    return QueryWord(alternatives, weight, prefix)
+    return best_alternative.weight if best_alternative else UNKNOWN_WORD_WEIGHT

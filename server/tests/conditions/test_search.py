@@ -39,7 +39,8 @@ def test_result_has_an_everyday_label_and_the_official_title(search_conditions):
         pytest.param("epil", "Epilepsy", id="partial word"),
         pytest.param("carpal t", "Carpal tunnel syndrome", id="first letter of the last word"),
         pytest.param("I get terrible migraines", "Migraine", id="sentence"),
-        pytest.param("cardiospasm", "Achalasia of cardia", id="inclusion term"),
+        pytest.param("seizures from a brain tumour", "Seizures", id="effect and its cause"),
+        pytest.param("feeling low", "Low mood", id="symptom before diagnosis"),
     ],
 )
 def test_first_result(search_conditions, query, expected_label):
@@ -52,9 +53,63 @@ def test_valid_word_is_not_corrected_to_its_more_common_opposite(search_conditio
     assert "Low magnesium" not in [item["label"] for item in items]
 
 
-@pytest.mark.parametrize("query", ["G40.909", "g40909", "G40 909", "g40,909"])
+@pytest.mark.parametrize(
+    ("query", "opposite_label"),
+    [
+        ("hypermagnesemai", "Low magnesium"),
+        ("hypoprolactinaemia", "High prolactin"),
+        ("high testosterone", "Low testosterone"),
+        ("low cholesterol", "High cholesterol"),
+    ],
+)
+def test_opposite_condition_is_not_listed(search_conditions, query, opposite_label):
+    assert opposite_label not in [item["label"] for item in search_conditions(query)]
+
+
+@pytest.mark.parametrize("query", ["throat", "stomach", "thyroid", "blood", "lump on my head"])
+def test_neoplasm_is_not_first_unless_requested(search_conditions, query):
+    code = search_conditions(query)[0]["code"]
+
+    assert not "C00" <= code < "D50"
+
+
+def test_first_letters_of_cancer_request_it(search_conditions):
+    assert search_conditions("throat can")[0]["label"] == "Throat cancer"
+
+
+def test_tumour_site_does_not_imply_malignancy(search_conditions):
+    items = search_conditions("frontal lobe tumour", prefersTumourTypes=True)
+
+    assert items[0]["code"] == "D49.6"
+
+
+def test_shared_qualifier_is_not_a_match(search_conditions):
+    assert "Low mood" not in [item["label"] for item in search_conditions("low selenium")]
+
+
+def test_unknown_word_is_not_corrected_to_a_distant_one(search_conditions):
+    assert search_conditions("encephalography") == []
+
+
+def test_inclusion_term_is_the_label_above_its_official_title(search_conditions):
+    item = search_conditions("cardiospasm")[0]
+
+    assert (item["label"], item["title"]) == ("Cardiospasm", "Achalasia of cardia")
+
+
+@pytest.mark.parametrize("query", ["G40.909", "g40909", "G40 909", "g40,909", "(G40.909)."])
 def test_code_is_found_however_it_is_punctuated(search_conditions, query):
     assert search_conditions(query)[0]["code"] == "G40.909"
+
+
+@pytest.mark.parametrize("query", ["ICD-10 D320", "Diagnosis: D32.0, meninges"])
+def test_code_is_found_beside_other_text(search_conditions, query):
+    assert search_conditions(query)[0]["code"] == "D32.0"
+
+
+@pytest.mark.parametrize("query", ["I10X", "I10.X"])
+def test_category_padded_with_x_is_found(search_conditions, query):
+    assert search_conditions(query)[0]["code"] == "I10"
 
 
 def test_category_is_followed_by_its_subcategories(search_conditions):
