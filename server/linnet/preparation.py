@@ -4,7 +4,7 @@ from alembic import command
 from alembic.config import Config
 
 from linnet.conditions.loading import load_conditions
-from linnet.towns.commands import load_towns
+from linnet.towns.loading import load_towns
 
 ALEMBIC_CONFIG_PATH = Path(__file__).parents[1] / "alembic.ini"
 

@@ -32,7 +32,8 @@ export async function saveTrial(store: Store, { trialId, title }: TrialReference
 
   const questionId = getQuestionId(store.accountId, trialId);
   if (await getRecord(ownStore, 'questions', questionId)) return;
-  await addQuestion(ownStore, { text: formatQuestion(title), trialId }, questionId);
+  // A fixed sortOrder gives equal content on every device, so sync makes no conflict copy.
+  await addQuestion(ownStore, { text: formatQuestion(title), trialId, sortOrder: 0 }, questionId);
 }
 
 /** Deletes the trial's question too, unless the user has added anything to it. */

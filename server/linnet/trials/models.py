@@ -34,6 +34,7 @@ class Trial(Base):
     countries: Mapped[TextList]
     families: Mapped[TextList]
     families_with_broader: Mapped[TextList]
+    title_families: Mapped[TextList]
     # One column for each RequirementKind, holding the required value.
     disease_setting: Mapped[str | None]
     idh_status: Mapped[str | None]

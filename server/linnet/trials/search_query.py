@@ -10,7 +10,7 @@ from linnet.records.profiles import TrialDetails
 from linnet.towns.distance import KM_PER_DEGREE_OF_LATITUDE, build_distance_km
 from linnet.trials.comparison import list_possible_ages, list_values_with_outcome
 from linnet.trials.eligibility.requirements import RequirementKind
-from linnet.trials.keywords import ParsedKeyword, list_synonyms
+from linnet.trials.keywords import ParsedKeyword
 from linnet.trials.models import TEXT_SEARCH_CONFIGURATION, Trial, TrialLocation, TrialWords
 from linnet.trials.schemas import (
     OPEN_STATUSES,
@@ -27,9 +27,14 @@ MIN_PREFIX_LENGTH = 5
 
 def build_search_query(request: TrialSearchRequest, keyword: ParsedKeyword) -> Select[str]:
     """Select the ids of all matching trials, in order."""
+    if keyword.trial_id:
+        # Someone who has a trial's number needs to see it, even if it is closed or far away.
+        return select(Trial.id).where(
+            Trial.id == keyword.trial_id, Trial.status != TrialStatus.UNLISTED
+        )
     query = select(Trial.id).where(*_generate_filters(request, keyword))
-    if keyword.words:
-        query = query.join(TrialWords).where(_match_words(keyword.words))
+    if keyword.term_groups:
+        query = query.join(TrialWords).where(_match_terms(keyword.term_groups))
     if request.origin and (request.radius_km or request.sort == "distance"):
         distances = _select_distances(request.origin, request)
         query = query.join(
@@ -66,16 +71,17 @@ def _generate_filters(
         )
 
 
-def _match_words(words: list[str]) -> ColumnElement[bool]:
-    text_query = _build_text_query(words)
+def _match_terms(term_groups: list[list[str]]) -> ColumnElement[bool]:
+    text_query = _build_text_query(term_groups)
     # A query of only stop words, such as "that has", is empty and would match nothing.
     return or_(func.numnode(text_query) == 0, TrialWords.text_vector.bool_op("@@")(text_query))
 
 
-def _build_text_query(words: list[str]) -> ColumnElement[str]:
-    """words hold only letters and digits, so none is a tsquery operator."""
-    groups = [[word, *list_synonyms(word)] for word in words]
-    if len(words[-1]) >= MIN_PREFIX_LENGTH:
+def _build_text_query(term_groups: list[list[str]]) -> ColumnElement[str]:
+    """Terms hold only letters, digits and spaces, so none contains a tsquery operator."""
+    groups = [[term.replace(" ", " & ") for term in group] for group in term_groups]
+    last_typed_word = term_groups[-1][0].split()[-1]
+    if len(last_typed_word) >= MIN_PREFIX_LENGTH:
         groups[-1][0] += ":*"
     expression = " & ".join(f"({' | '.join(group)})" for group in groups)
     return func.to_tsquery(TEXT_SEARCH_CONFIGURATION, expression)
@@ -101,22 +107,27 @@ def _order_by_fit(
     query = query.order_by(Trial.status.in_(OPEN_STATUSES).desc())
     if mismatches := _list_outcome_conditions(ComparisonOutcome.MISMATCH, details):
         query = query.order_by(_count_true(mismatches))
-    if keyword.words:
-        is_topic = TrialWords.topic_vector.bool_op("@@")(_build_text_query(keyword.words))
+    if keyword.term_groups:
+        is_topic = TrialWords.topic_vector.bool_op("@@")(_build_text_query(keyword.term_groups))
         query = query.order_by(is_topic.desc())
     if keyword.families:
         close_families = sorted(list_broader_families(keyword.families) - {ROOT_FAMILY})
         query = query.order_by(
             case(
-                (Trial.families_with_broader.overlap(keyword.families), 0),
-                (Trial.families.overlap(close_families), 1),
-                else_=2,
+                (Trial.title_families.overlap(keyword.families), 0),
+                (Trial.families_with_broader.overlap(keyword.families), 1),
+                (Trial.families.overlap(close_families), 2),
+                else_=3,
             )
         )
     if matches := _list_outcome_conditions(ComparisonOutcome.MATCH, details):
         query = query.order_by(_count_true(matches).desc())
     return query.order_by(
-        Trial.status != TrialStatus.RECRUITING, Trial.updated_on.desc().nulls_last(), Trial.id
+        Trial.status != TrialStatus.RECRUITING,
+        # Trials of medicines have a phase. Surveys and registries have none.
+        func.cardinality(Trial.phases) == 0,
+        Trial.updated_on.desc().nulls_last(),
+        Trial.id,
     )
 
 

@@ -2,8 +2,11 @@ import re
 import unicodedata
 
 _WORD = re.compile(r"[^\W_]+")
-_ROMAN_GRADES = {"i": "1", "ii": "2", "iii": "3", "iv": "4"}
-_GRADE = re.compile(r"\bgrades?((?: (?:or|and|iv|i{1,3}|\d)\b)+)")
+_DIGITS_BY_GRADE = {
+    **{"i": "1", "ii": "2", "iii": "3", "iv": "4"},
+    **{"one": "1", "two": "2", "three": "3", "four": "4"},
+}
+_GRADE = re.compile(rf"\bgrades?((?: ?(?:or|and|\d|{'|'.join(_DIGITS_BY_GRADE)})\b)+)")
 _REPLACEMENTS = [
     (re.compile(pattern), replacement)
     for pattern, replacement in [
@@ -12,6 +15,8 @@ _REPLACEMENTS = [
         (r"(oma|\bcancer)s\b", r"\1"),
         (r"\b(h|p|an|leuk|isch)ae", r"\1e"),
         (r"\boe", "e"),
+        (r"(al|om|im|it|il)is(e|ed|ing|ation)\b", r"\1iz\2"),
+        (r"\bbehaviour", "behavior"),
         (r"\bcentral nervous system(?: cns)?\b", "cns"),
         (r"\bthe ", ""),
     ]
@@ -35,4 +40,4 @@ def normalise_medical_text(text: str) -> str:
 
 
 def _convert_grades(match: re.Match[str]) -> str:
-    return " ".join(["grade", *(_ROMAN_GRADES.get(word, word) for word in match[1].split())])
+    return " ".join(["grade", *(_DIGITS_BY_GRADE.get(word, word) for word in match[1].split())])

@@ -9,8 +9,7 @@ from linnet.tumours.catalogue import get_families_by_name, list_tumour_types
 from linnet.tumours.normalisation import normalise_medical_text
 
 ROOT_FAMILY = "brain tumours"
-MIN_CORRECTED_WORD_LENGTH = 5
-MIN_SPELLING_SIMILARITY = 0.8
+MIN_SPELLING_SIMILARITY = 0.82
 
 
 class Vocabulary:
@@ -58,8 +57,6 @@ def list_broader_families(names: Iterable[str]) -> set[str]:
 
 def correct_tumour_word(word: str) -> str:
     """Return the tumour name that word misspells or begins, or else word."""
-    if len(word) < MIN_CORRECTED_WORD_LENGTH or word in _get_known_words():
-        return word
     names = [
         term
         for term in get_patient_vocabulary().families_by_term
@@ -68,8 +65,3 @@ def correct_tumour_word(word: str) -> str:
     completions = [name for name in names if name.startswith(word) and len(word) * 2 >= len(name)]
     matches = completions or get_close_matches(word, names, 1, MIN_SPELLING_SIMILARITY)
     return matches[0] if matches else word
-
-
-@cache
-def _get_known_words() -> set[str]:
-    return {word for term in get_patient_vocabulary().families_by_term for word in term.split()}

@@ -199,6 +199,7 @@ def upgrade() -> None:
         sa.Column("countries", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("families", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("families_with_broader", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("title_families", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("disease_setting", sa.Text(), nullable=True),
         sa.Column("idh_status", sa.Text(), nullable=True),
         sa.Column("mgmt_status", sa.Text(), nullable=True),

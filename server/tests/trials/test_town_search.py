@@ -29,6 +29,11 @@ def search_towns(patient):
         ("king’s lynn", "King's Lynn"),
         ("München", "Munich"),
         ("malaga", "Málaga"),
+        ("tromso", "Tromsø"),
+        ("Newcastle", "Newcastle upon Tyne"),
+        ("Chester", "Chester"),
+        ("Leamington", "Royal Leamington Spa"),
+        ("edinborough", "Edinburgh"),
     ],
 )
 def test_finds_a_town_as_people_type_it(search_towns, query, expected):
@@ -38,6 +43,20 @@ def test_finds_a_town_as_people_type_it(search_towns, query, expected):
 @pytest.mark.parametrize("country", ["GB", "US"])
 def test_home_country_comes_first(search_towns, country):
     assert search_towns("Boston", country)[0]["countryCode"] == country
+
+
+@pytest.mark.parametrize(
+    ("query", "expected"),
+    [
+        ("Perth, Australia", ("AU", None)),
+        ("Portland, Maine", ("US", "Maine")),
+        ("birmingham al", ("US", "Alabama")),
+    ],
+)
+def test_area_after_the_name_selects_the_town(search_towns, query, expected):
+    town = search_towns(query)[0]
+
+    assert (town["countryCode"], town["region"]) == expected
 
 
 def test_towns_of_one_name_can_be_told_apart(search_towns):

@@ -27,6 +27,9 @@ def extract_values(text, title="A study"):
         ("At least 70 on the Karnofsky scale", {"minimum_kps": "70"}),
         ("Karnofsky >/= 50 if over 16 years of age, Lansky >/= 60 if not", {"minimum_kps": "50"}),
         ("Performance score ≥ 60 (Karnofsky or Lansky, by age)", {"minimum_kps": "60"}),
+        ("Minimum Karnofsky score of 60", {"minimum_kps": "60"}),
+        ("Performance status 0-2 (ECOG)", {"maximum_ecog": "2"}),
+        ("ECOG performance status 0-1 (KPS ≥ 80)", {"maximum_ecog": "1", "minimum_kps": "80"}),
         ("WHO performance status 0, 1 or 2", {"maximum_ecog": "2"}),
         ("ECOG < 2", {"maximum_ecog": "1"}),
         ("ECOG =< 2 (Karnofsky >= 60%)", {"maximum_ecog": "2", "minimum_kps": "60"}),
@@ -62,6 +65,18 @@ def test_inverts_an_exclusion_criterion(line, expected):
         "Participants can be newly diagnosed, in treatment, or in follow-up",
         "Cohort B: recurrent ependymoma",
         "Newly diagnosed patients: a single lesion on MRI",
+        "Primary and recurrent meningioma",
+        "A lesion that is untreated (no surgery) or progressive after surgery",
+        "Childhood tumour, or surgery, radiation or tablets for an IDH-mutant glioma",
+        "IDH-mutant glioma patients can participate during maintenance",
+        "Recurrent ependymoma or lung cancer metastases",
+        "Adults with a newly diagnosed tumour, and those who are in follow-up",
+        "Any recurrent tumour above 3 cm must be removed first",
+        "Those with recurrent glioma (of any grade) will not need a biopsy",
+        "Glioblastoma or grade 2 glioma that is IDH-wildtype",
+        "ECOG 0-1 for subjects with sarcoma",
+        "For other solid tumours: ECOG 0-1",
+        "Stratified by KPS 90-100 vs 60-80",
         "IDH-mutant or wildtype glioma",
         "The result of an MGMT methylation study is available",
         "Tissue for the determination of MGMT promoter methylation",
@@ -125,6 +140,49 @@ def test_reads_the_disease_setting_from_the_title():
     values = extract_values("* Informed consent", title="A vaccine for recurrent glioma")
 
     assert values == {"disease_setting": "recurrent"}
+
+
+def test_reads_a_marker_from_the_title():
+    values = extract_values("* Informed consent", title="A tablet for IDH-mutant glioma")
+
+    assert values == {"idh_status": "mutant"}
+
+
+@pytest.mark.parametrize(
+    "title",
+    [
+        "A vaccine to prevent recurrence of glioma",
+        "A scan for detecting recurrent glioma",
+        "A tablet for patients with sarcoma and patients with relapsed glioma",
+    ],
+)
+def test_ambiguous_title_gives_nothing(title):
+    assert extract_values("* Informed consent", title=title) == {}
+
+
+def test_note_about_an_exclusion_does_not_invert_the_next_criterion():
+    text = "* Adult\n\nNote: spinal tumours are excluded.\n\n* Methylated MGMT promoter"
+
+    assert extract_values(text) == {"mgmt_status": "methylated"}
+
+
+def test_list_that_a_refusal_introduces_is_inverted():
+    text = "* These tumours are not eligible:\n  * Known IDH mutation"
+
+    assert extract_values(text) == {"idh_status": "wildtype"}
+
+
+@pytest.mark.parametrize(
+    "parent", ["Recurrent glioma only", "Participants may also have the following:"]
+)
+def test_criterion_under_a_limiting_parent_is_not_required(parent):
+    assert extract_values(f"* Adult\n* {parent}\n  * Unmethylated MGMT promoter") == {}
+
+
+def test_permitted_use_of_bevacizumab_cancels_its_exclusion():
+    lines = ["Prior bevacizumab", "Bevacizumab for steroid-resistant oedema is allowed"]
+
+    assert extract_values(build_eligibility_text([], lines)) == {}
 
 
 def test_criteria_are_split_at_their_headings():

@@ -106,7 +106,18 @@ def test_gbm_does_not_find_kidney_disease(load_studies, search_ids):
         "glioblastoma that has come back",
         "Avastin",
         "radiotherapy",
+        "G.B.M.",
+        "GBM IV",
+        "glio blastoma multiform",
+        "grade four glioma",
+        "glioblastoma grade4",
+        "new treatments for my wife's inoperable GBM",
+        "bevacizamab",
+        "radio therapy",
+        "vaccine or Avastin",
         "nct00000001",
+        "NCT 00000001",
+        "https://clinicaltrials.gov/study/NCT00000001?rank=1",
         "glioblastoma & (!:*'",
     ],
 )
@@ -117,6 +128,55 @@ def test_keyword_as_people_type_it(load_studies, search_ids, keyword):
     )
 
     assert search_ids(keyword=keyword) == ["NCT00000001"]
+
+
+@pytest.mark.parametrize(
+    ("keyword", "title"),
+    [
+        ("brian tumer", "Brain neoplasms"),
+        ("accoustic neuroma", "Vestibular schwannoma"),
+        ("secondary breast cancer in the brain", "Brain metastases from breast cancer"),
+        ("personalised vacine", "Personalized vaccination"),
+        ("Optune", "Tumor treating fields"),
+        ("gamma knife", "Radiosurgery"),
+        ("ABC-123", "ABC123"),
+        ("abc123", "ABC-123"),
+    ],
+)
+def test_keyword_finds_the_registry_wording(load_studies, search_ids, keyword, title):
+    load_studies(
+        build_study("A", title=title, conditions=[title]), build_study("B", conditions=["Asthma"])
+    )
+
+    assert search_ids(keyword=keyword) == ["A"]
+
+
+@pytest.mark.parametrize("keyword", ["olutasidenib", "ONC206"])
+def test_medicine_is_not_corrected_to_a_similar_one(load_studies, search_ids, keyword):
+    load_studies(build_study("A", treatments=["Vorasidenib", "ONC201"]))
+
+    assert search_ids(keyword=keyword) == []
+
+
+def test_registry_number_ignores_the_filters(load_studies, search_ids):
+    load_studies(build_study("NCT00000001", status="COMPLETED", minimum_age="18 Years"))
+
+    assert search_ids(keyword="NCT00000001", age=5, radiusKm=10, **LEEDS) == ["NCT00000001"]
+
+
+def test_tumour_in_the_title_ranks_first(load_studies, search_ids):
+    load_studies(
+        build_study("LISTED", title="A tablet for solid tumours"),
+        build_study("TITLED", title="A tablet for glioblastoma"),
+    )
+
+    assert search_ids(keyword="GBM") == ["TITLED", "LISTED"]
+
+
+def test_trial_with_a_phase_ranks_before_one_without(load_studies, search_ids):
+    load_studies(build_study("SURVEY"), build_study("TABLET", phases=[2]))
+
+    assert search_ids() == ["TABLET", "SURVEY"]
 
 
 def test_every_word_must_match(load_studies, search_ids):

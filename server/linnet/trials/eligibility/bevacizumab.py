@@ -11,11 +11,12 @@ _HISTORY = compile_pattern(
 )
 _NEGATED_HISTORY = compile_pattern(
     r"\b(?:no|not|never|without) (?:\w+ ){0,3}?(?:prior|previous|received|treated|history)"
-    r"[^.]*(?:bevaci|avastin|VEGF)|mab\W+na[iï]ve"
+    r"[^.]*(?:bevaci|avastin|VEGF)",
+    r"mab\W+na[iï]ve",
 )
 _OTHER_TOPIC = compile_pattern(
-    r"allerg|hypersensitiv|contra\W?indicat|intoleran|toxicit|adverse|reaction"
-    r"|progress\w+ (?:on|after)|fail|refractory|resistan"
+    r"allerg|hypersensitiv|contra\W?indicat|intoleran|toxicit|adverse|reaction",
+    r"progress\w+ (?:on|after)|with (?:\w+ ){0,2}progression|fail|refractory|resistan",
 )
 _LIMITATION = compile_pattern(
     r"(?:\b|\d)(?:days?|weeks?|wks?|months?|years?|half li\w+|wash\W?out|unless|except\w*"
@@ -27,7 +28,7 @@ def read_prior_bevacizumab(statement: Statement) -> list[Evidence]:
     if not _DRUG.search(statement.text):
         return []
     text = f"{statement.parent_text} {statement.text}"
-    if _OTHER_TOPIC.search(text):
+    if _OTHER_TOPIC.search(text) and not is_permission(statement.text):
         return []
     # A washout period or an exception means that some earlier use is accepted.
     if is_permission(statement.text) or _LIMITATION.search(text):

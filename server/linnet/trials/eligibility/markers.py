@@ -25,6 +25,7 @@ _NEGATION_AFTER = compile_pattern(r"^\W*(?:status )?(?:is |must be )?(?:negative
 _INDIFFERENCE = compile_pattern(
     r"(?:regardless|irrespective|independent) of[^,;.]{0,40}$|with or without[^,;.]{0,20}$"
 )
+# "MGMT methylation status is known" asks for a test, not for one result.
 _TEST_AFTER = compile_pattern(
     r"^\W*(?:(?:status|state)\b(?! (?:confirmed|and evidence))|test|analys|assess|assay|stud[yi]"
     r"|determination|evaluation|results?\b|inhibit|targeted)"
@@ -36,7 +37,10 @@ _TEST_BEFORE = compile_pattern(
 # An exclusion of one subgroup of a status says nothing about the rest of that status.
 _SUBGROUP = compile_pattern(r"oligodendro|resected|unless|except|\bif\b|^(?!.*IDH\W?1).*IDH\W?2")
 _ALTERNATIVE_BEFORE = compile_pattern(
-    r"\bor $|(?:, or|RECIST.{0,10}\bor|solid tumou?rs?\b.*\bor) (?!molecular)[^,;]{0,60}$"
+    r"\bor $",
+    r"(?:, or|RECIST.{0,10}\bor|solid tumou?rs?\b.*\bor) [^;]*$",
+    # "Glioblastoma, or a grade 2 glioma that is IDH-wildtype"
+    r"^(?!.*IDH).*(?:glio\w+|GBM)\b.*\bor (?:\w+ ){0,3}(?:glioma|glioblastoma|GBM)\b",
 )
 _ALTERNATIVE_AFTER = compile_pattern(r"^\s*or (?!indeterminate|unknown|gliosarcoma)")
 _USUALLY_WILDTYPE = compile_pattern(r"glioblastoma|GBM|\bother\b")

@@ -1,6 +1,6 @@
 import re
 
 
-def compile_pattern(pattern: str) -> re.Pattern[str]:
-    """Compile a case-insensitive pattern in which a space also matches a hyphen."""
-    return re.compile(pattern.replace(" ", r"(?:[\s\-‐‑–]+)"), re.IGNORECASE)
+def compile_pattern(*alternatives: str) -> re.Pattern[str]:
+    """Match any of alternatives, ignoring case. A space in one also matches a hyphen."""
+    return re.compile("|".join(alternatives).replace(" ", r"(?:[\s\-‐‑–]+)"), re.IGNORECASE)

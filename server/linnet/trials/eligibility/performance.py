@@ -14,23 +14,38 @@ MAX_THRESHOLD_DISTANCE = 200
 MAX_OPERATOR_DISTANCE = 40
 
 _SCALE = compile_pattern(
-    r"(?P<kps>\bKarn?o[fv]\w+|\bKPS|\bKI\b)|(?P<lansky>\bLansk[yi]|\bLPS\b)"
-    r"|(?P<ecog>\bECOG|Eastern Co\W?operative|Zubrod"
-    r"|(?:\b(?-i:WHO)|World Health Organi[sz]ation)\W+(?:performance|PS\b|status|score))"
+    r"(?P<kps>\bKarn?o[fv]\w+|\bKPS|\bKI\b)",
+    r"(?P<lansky>\bLansk[yi]|\bLPS\b)",
+    r"(?P<ecog>\bECOG|Eastern Co\W?operative|Zubrod"
+    r"|(?:\b(?-i:WHO)|World Health Organi[sz]ation)\W+(?:performance|PS\b|status|score))",
 )
-_AGE = compile_pattern(
+# Ages, periods and cross-references, which are not scores.
+_OTHER_NUMBER = compile_pattern(
     r"(?:[<>≤≥=/]+\s?)?\b\d+\W?(?:years?|yrs?|y\b|months?|weeks?|days?)"
-    r"(?: of age| old)?(?: (?:or|and) (?:older|younger|above|under|less|over))?"
-    r"|(?:[<>≤≥=/]+\s?)?\b1[1-9]\b|(?:appendix|section|table|step) [\d.]+"
+    r"(?: of age| old)?(?: (?:or|and) (?:older|younger|above|under|less|over))?",
+    r"(?:[<>≤≥=/]+\s?)?\b1[1-9]\b",
+    r"(?:appendix|section|table|step) [\d.]+",
 )
+# "70", "0, 1 or 2", "60-100%", "70 or better"
 _THRESHOLD = compile_pattern(
     r"(?<![\d.])(?P<numbers>\d{1,3}(?!\d)(?:%?(?:[\s,/~\-‐‑–]|or|to|and|through)+\d{1,3}(?![\d.]\d|\d))*)"
     r"\s?(?:%|percent|points?)?\s?(?P<suffix>\+|(?:or|and) \w+)?"
 )
-# "At least 70 on the Karnofsky scale", "Performance score ≥ 60 (Karnofsky for adults…"
 _LEADING_THRESHOLD = compile_pattern(
-    r"[^\d,;]{0,30}\d[\d\s,%\-–]*(?:(?:or|to) \w+%? )?(?:on|by|per|according to) (?:the )?$"
-    r"|performance [^\d,;(]{0,30}\d0\s?%?\s?\($"
+    # "At least 70 on the Karnofsky scale"
+    r"[^\d,;]{0,30}\d[\d\s,%\-–]*(?:(?:or|to) \w+%? )?(?:on|by|per|according to) (?:the )?$",
+    # "Performance score ≥ 60 (Karnofsky)", "Performance status 0-1 (ECOG)"
+    r"performance [^\d,;(]{0,30}\d0\s?%?\s?\($",
+    r"(?:^|, )performance status (?:of )?0 \d\s?\($",
+    # "Minimum KPS of 70"
+    r"\bm(?:in|ax)imum $",
+)
+_SUBGROUP_LIMIT = compile_pattern(
+    # "For other solid tumours: ECOG 0-1", "ECOG 0-1 for patients with sarcoma"
+    r"^for (?:\w+ ){0,3}(?:tumou?rs?|\w+omas?|GBM)\b",
+    r"\d%? for (?:patients|participants|subjects|those) with(?:out)?\b",
+    # "KPS 90-100 vs 70-80"
+    r"\d (?:vs|versus)\b",
 )
 # "KPS ≥ 70 at a first recurrence and ≥ 60 at a second", unless that is another scale's limit.
 _SECOND_KPS_LIMIT = compile_pattern(
@@ -59,7 +74,7 @@ def read_minimum_kps(statement: Statement) -> list[Evidence]:
 
 def read_maximum_ecog(statement: Statement) -> list[Evidence]:
     return [
-        Evidence(str(max(grades)), is_required=not _offers_either_scale(statement.text))
+        Evidence(str(max(grades)), is_required=_applies_to_everyone(statement.text))
         for grades in _list_accepted_scores(statement, "ecog", ECOG_GRADES)
         if min(grades) <= 1 and max(grades) < max(ECOG_GRADES)
     ]
@@ -68,7 +83,7 @@ def read_maximum_ecog(statement: Statement) -> list[Evidence]:
 def _list_accepted_scores(statement: Statement, scale: str, scores: range) -> Iterator[set[int]]:
     if not _SCALE.search(statement.text):
         return
-    text = _AGE.sub("", statement.text)
+    text = _OTHER_NUMBER.sub("", statement.text)
     for mention in _SCALE.finditer(text):
         if mention.lastgroup != scale:
             continue
@@ -108,7 +123,11 @@ def _select_scores(operator_text: str, threshold: re.Match[str], scores: range) 
 
 
 def _has_single_kps_limit(text: str) -> bool:
-    return not _offers_either_scale(text) and not _SECOND_KPS_LIMIT.search(text)
+    return _applies_to_everyone(text) and not _SECOND_KPS_LIMIT.search(text)
+
+
+def _applies_to_everyone(text: str) -> bool:
+    return not _offers_either_scale(text) and not _SUBGROUP_LIMIT.search(text)
 
 
 def _offers_either_scale(text: str) -> bool:

@@ -6,15 +6,15 @@ from enum import StrEnum
 from linnet.schemas import ApiModel
 from linnet.trials.eligibility.bevacizumab import read_prior_bevacizumab
 from linnet.trials.eligibility.criteria import CriteriaSection
-from linnet.trials.eligibility.disease_setting import (
-    is_treated_at_diagnosis,
-    read_disease_setting,
-    read_untreated_tumour,
-)
+from linnet.trials.eligibility.disease_setting import read_disease_setting
 from linnet.trials.eligibility.evidence import Evidence
 from linnet.trials.eligibility.markers import read_idh_status, read_mgmt_status
 from linnet.trials.eligibility.performance import read_maximum_ecog, read_minimum_kps
-from linnet.trials.eligibility.statements import Statement, list_statements
+from linnet.trials.eligibility.statements import Statement, list_statements, list_title_statements
+from linnet.trials.eligibility.untreated_tumour import (
+    is_treated_at_diagnosis,
+    read_untreated_tumour,
+)
 
 Rule = Callable[[Statement], list[Evidence]]
 Finding = tuple[Statement, Evidence]
@@ -48,11 +48,13 @@ def extract_requirements(
     sections: list[CriteriaSection], titles: list[str]
 ) -> list[TrialRequirement]:
     statements = list_statements(sections)
+    cohorts = {statement.cohort for statement in statements if not statement.is_exclusion}
+    # Many trials say "recurrent" or "IDH-mutant" only in their title.
+    statements += list_title_statements(titles)
     findings_by_kind = {
         RequirementKind.DISEASE_SETTING: _find_disease_setting(statements, titles),
         **{kind: _apply_rule(rule, statements) for kind, rule in _RULES.items()},
     }
-    cohorts = {statement.cohort for statement in statements if not statement.is_exclusion}
     requirements = (
         _resolve_requirement(kind, findings, cohorts) for kind, findings in findings_by_kind.items()
     )
@@ -74,9 +76,7 @@ def _apply_rule(rule: Rule, statements: list[Statement]) -> list[Finding]:
 
 
 def _find_disease_setting(statements: list[Statement], titles: list[str]) -> list[Finding]:
-    # Many trials say "newly diagnosed" or "recurrent" only in their title.
-    title_statements = [Statement(title, is_exclusion=False, is_title=True) for title in titles]
-    findings = _apply_rule(read_disease_setting, statements + title_statements)
+    findings = _apply_rule(read_disease_setting, statements)
     if not findings and any(map(is_treated_at_diagnosis, titles)):
         return _apply_rule(read_untreated_tumour, statements)
     return findings

@@ -21,29 +21,43 @@ _SENTENCE_END = re.compile(
     r"|\s(?=(?:Performance status|Life expectancy|Hematopoietic):)"
 )
 _COHORT = compile_pattern(
+    # "Arm B", "phase 1b", "stratum II"
     r"\b(?:cohort|arm|strat(?:um|a)|part|(?<!oncology\s)group|phase|module|sub ?study"
-    r"|sub ?protocol|aim)s? #?(?:\d+[a-z]?|(?-i:[A-H]\d?|I{1,3}[ab]?|IV))\b(?! (?:clinical )?trial)"
-    r"|(?:dose )?(?:escalation|expansion)(?= (?:phase|part|only|(?-i:[A-D]\b))|:)|dose expansion"
-    r"|\b(?!(?:for|in|to|the|of|on)\s)\w+ (?:cohort|stratum)\b(?! (?:\d|(?-i:[A-I]+\b)))"
-    r"|safety (?:run|lead) in|^(?:newly diagnosed|recurrent) (?:patient|participant|subject)(?=s?:)"
-    r"|^(?:for )?(?:caregiver|healthy (?:volunteer|control))s?"
+    r"|sub ?protocol|aim)s? #?(?:\d+[a-z]?|(?-i:[A-H]\d?|[IV]{1,3}[ab]?))\b"
+    r"(?! (?:clinical )?trial)",
+    # "Surgical cohort"
+    r"\b(?!(?:for|in|to|the|of|on)\s)\w+ (?:cohort|stratum)\b(?! (?:\d|(?-i:[A-I]+\b)))",
+    r"(?:dose )?(?:escalation|expansion)(?= (?:phase|part|portion|only|(?-i:[A-D]\b))|:)",
+    r"dose expansion|safety (?:run|lead) in",
+    # "Recurrent patients:", "Newly diagnosed GBM only", "Recurrent inclusion criteria"
+    r"^(?:newly diagnosed|recurrent)(?= (?:patient|participant|subject)s?:)",
+    r"^(?:newly diagnosed|recurrent)(?= (?:\w+ )?(?:only(?::|$)|(?:in|ex)clusion))",
+    r"^(?:for )?(?:caregiver|healthy (?:volunteer|control))s?",
 )
 # "(Cohort B only)" limits its sentence, but a longer aside only describes an exception.
 _LONG_ASIDE = re.compile(r"\([^()]{45,}\)")
 _EVERY_COHORT = compile_pattern(
-    r"\b(?:all|both|each|any|every|either) (?:\w+ )?(?:cohort|arm|strat|part|group|phase)"
-    r"|\ball (?:patients|participants|subjects)\b\W*$|^(?:general|common)\b"
-    r"|phases? (?:I|1)b? ?(?:and|&|/) ?(?:phase )?(?:II|2)\b"
+    r"\b(?:all|both|each|any|every|either) (?:\w+ )?(?:cohort|arm|strat|part|group|phase)",
+    r"\ball (?:patients|participants|subjects)\b\W*$",
+    r"^(?:general|common)\b",
+    r"phases? (?:I|1)b? ?(?:and|&|/) ?(?:phase )?(?:II|2)\b",
 )
 _ALTERNATIVES_INTRODUCTION = compile_pattern(
-    r"\b(?:one|1|any|either)(?: or more)? of(?: the)? (?:following|below|these)|\beither\W*$"
-    r"|following (?:\w+ ){0,2}(?:diagnos|histolog|tumou?r|types|subtypes|categor|cancer)"
-    r"|\b(?:includ(?:e|es|ing)|eligible \w+(?: \w+)?|limited to):?$"
+    r"\b(?:one|1|any|either)(?: or more)? of(?: the)? (?:following|below|these)",
+    r"following (?:\w+ ){0,2}(?:diagnos|histolog|tumou?r|types|subtypes|categor|cancer)",
+    r"\b(?:includ(?:e|es|ing)|eligible \w+(?: \w+)?|limited to):?$",
+    r"\beither\W*$",
+    r"\bmay (?:also )?have the following",
+)
+# "Patients with a new glioma, and those who have relapsed"
+_SECOND_GROUP = compile_pattern(
+    r"\b(?:with|of)\b.*\b(?:or|and) (?:in )?(?:patients?|participants?|subjects?|those)"
+    r" (?:with|who)\b"
 )
 _ENDS_WITH_OR = compile_pattern(r"\bor\W*$")
+_STARTS_WITH_OR = compile_pattern(r"^\W*or\b")
 # The Lansky scale replaces the Karnofsky scale for children. It is not a way around it.
 _CHILD_SCALE = compile_pattern(r"\bLansky")
-_STARTS_WITH_OR = compile_pattern(r"^\W*or\b")
 
 
 @dataclass(frozen=True)
@@ -75,6 +89,13 @@ def list_statements(sections: list[CriteriaSection]) -> list[Statement]:
     return statements
 
 
+def list_title_statements(titles: list[str]) -> list[Statement]:
+    return [
+        Statement(title, is_exclusion=False, is_alternative=_has_second_group(title), is_title=True)
+        for title in titles
+    ]
+
+
 def _read_section(section: CriteriaSection, section_cohort: str | None) -> Iterator[Statement]:
     is_exclusion = section.kind == "exclusion"
     parents: list[Criterion] = []
@@ -88,12 +109,14 @@ def _read_section(section: CriteriaSection, section_cohort: str | None) -> Itera
             )
         parent_cohorts = (_find_cohort(parent.text) for parent in reversed(parents))
         cohort = next(filter(None, parent_cohorts), heading_cohort)
-        is_alternative = not is_exclusion and _is_alternative(section.criteria, index, parents)
+        is_listed_option = _is_listed_option(section.criteria, index, parents)
         parent_text = " ".join(parent.text for parent in parents)
         for sentence in _SENTENCE_END.split(criterion.text):
             cohort = _find_cohort(sentence) or cohort
-            if len(sentence) <= MAX_SENTENCE_LENGTH:
-                yield Statement(sentence, is_exclusion, parent_text, cohort, is_alternative)
+            if len(sentence) > MAX_SENTENCE_LENGTH:
+                continue
+            is_alternative = not is_exclusion and (is_listed_option or _has_second_group(sentence))
+            yield Statement(sentence, is_exclusion, parent_text, cohort, is_alternative)
         parents.append(criterion)
 
 
@@ -108,10 +131,19 @@ def _find_cohort(text: str) -> str | None:
     return match[0].lower() if match and not _EVERY_COHORT.search(text) else None
 
 
-def _is_alternative(criteria: list[Criterion], index: int, parents: list[Criterion]) -> bool:
+def _has_second_group(text: str) -> bool:
+    return bool(_SECOND_GROUP.search(text))
+
+
+def _is_listed_option(criteria: list[Criterion], index: int, parents: list[Criterion]) -> bool:
+    """Whether the criterion is under "one of the following", or is joined to another by "or"."""
     if any(_ALTERNATIVES_INTRODUCTION.search(parent.text) for parent in parents if parent.depth):
         return True
-    texts = [criterion.text for criterion in criteria[max(index - 1, 0) : index + 2]]
+    texts = [
+        criteria[index - 1].text if index > 0 else "",
+        *_SENTENCE_END.split(criteria[index].text),
+        criteria[index + 1].text if index + 1 < len(criteria) else "",
+    ]
     return any(
         _ENDS_WITH_OR.search(first) or _STARTS_WITH_OR.search(second)
         for first, second in pairwise(texts)

@@ -30,6 +30,11 @@ def classify_trial(protocol: Protocol) -> set[str]:
     return families | find_families([summary]) if families <= {ROOT_FAMILY} else families
 
 
+def find_title_families(title: str) -> set[str]:
+    vocabulary = get_registry_vocabulary(include_abbreviations=True)
+    return _remove_categories(vocabulary.find_families(normalise_medical_text(title)))
+
+
 def _remove_categories(families: set[str]) -> set[str]:
     """A trial that lists "brain tumour" beside "glioblastoma" is not for every brain tumour."""
     return families - {

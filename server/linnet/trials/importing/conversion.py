@@ -7,7 +7,7 @@ from dataclasses import dataclass
 
 from linnet.trials.eligibility.criteria import parse_criteria, unescape_markdown
 from linnet.trials.eligibility.requirements import RequirementKind, extract_requirements
-from linnet.trials.importing.classification import classify_trial
+from linnet.trials.importing.classification import classify_trial, find_title_families
 from linnet.trials.importing.registry import Contact, Location, Protocol
 from linnet.trials.schemas import (
     Coordinates,
@@ -65,6 +65,7 @@ def convert_study(protocol: Protocol, source_name: str) -> TrialRows:
         "countries": [country for country, _ in country_counts.most_common()],
         "families": sorted(families),
         "families_with_broader": sorted(families | list_broader_families(families)),
+        "title_families": sorted(find_title_families(protocol.identification_module.brief_title)),
         **{kind.value: None for kind in RequirementKind},
         **{requirement.kind.value: requirement.value for requirement in content.requirements},
     }
