@@ -9,4 +9,4 @@ import m0000 from './0000_create_tables.sql';
       m0000
     }
   }
-  // c729654b146a9cbd2eb121d43661b45c57a3d858  -
+  
