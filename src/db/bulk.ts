@@ -13,9 +13,12 @@ export async function replaceRows(
   const tuples = rows.map((row) => columns.map((column) => row[column]));
   const columnList = sql.raw(columns.map((column) => `"${column}"`).join());
   const valueList = sql.raw(columns.map((_, index) => `value ->> ${index}`).join());
+  // jsonb parses each tuple once. As text, it would be parsed again for each column.
   await db.run(sql`
-    INSERT OR REPLACE INTO ${table} (${columnList})
-    SELECT ${valueList} FROM json_each(${JSON.stringify(tuples)})`);
+    WITH tuples (value) AS MATERIALIZED (
+      SELECT jsonb(value) FROM json_each(${JSON.stringify(tuples)})
+    )
+    INSERT OR REPLACE INTO ${table} (${columnList}) SELECT ${valueList} FROM tuples`);
 }
 
 /** A subquery for inArray that binds any number of values as one parameter. */

@@ -1,4 +1,5 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, type SQL } from 'drizzle-orm';
+import { unionAll } from 'drizzle-orm/sqlite-core';
 
 import type { TableName } from '@/api/generated/types.gen';
 
@@ -7,6 +8,8 @@ import { extractContent, toSyncRow, writeRows } from './rows';
 import { tombstones } from './schema/tombstones';
 import type { Store } from './store';
 import { type RecordContent, type StoredRecord, SYNCED_TABLES, type SyncFields } from './tables';
+
+type RecordVersion = Pick<SyncFields, 'id' | 'authorId' | 'createdAt' | 'versions'>;
 
 export async function getRecord<Table extends TableName>(
   { db, ownerId }: Store,
@@ -29,40 +32,23 @@ export async function saveRecord<Table extends TableName>(
   content: RecordContent<Table> | null,
   syncState: 'local' | 'draft' = 'local',
 ): Promise<void> {
-  const previous =
-    (await getRecord(store, tableName, id)) ?? (await getTombstone(store, tableName, id));
-  const fields = buildNextVersion(store, id, previous);
-  await writeRows(store.db, store.ownerId, [toSyncRow(tableName, fields, content)], syncState);
+  await saveRecords(store, tableName, [{ id, content }], syncState);
 }
 
 /** Writes a new local version of each record, with a constant number of statements. */
 export async function saveRecords<Table extends TableName>(
   store: Store,
   tableName: Table,
-  records: { id: string; content: RecordContent<Table> }[],
+  records: { id: string; content: RecordContent<Table> | null }[],
+  syncState: 'local' | 'draft' = 'local',
 ): Promise<void> {
-  const { db, ownerId } = store;
-  const table = SYNCED_TABLES[tableName as TableName];
-  const ids = selectValues(records.map(({ id }) => id));
-  const liveVersions = await db
-    .select()
-    .from(table)
-    .where(and(eq(table.ownerId, ownerId), inArray(table.id, ids)));
-  const deletedVersions = await db
-    .select()
-    .from(tombstones)
-    .where(
-      and(
-        eq(tombstones.ownerId, ownerId),
-        eq(tombstones.tableName, tableName),
-        inArray(tombstones.id, ids),
-      ),
-    );
-  const previousById = new Map([...liveVersions, ...deletedVersions].map((row) => [row.id, row]));
+  const ids = records.map(({ id }) => id);
+  const previousVersions = await listVersions(store, tableName, ids);
+  const previousById = new Map(previousVersions.map((version) => [version.id, version]));
   const rows = records.map(({ id, content }) =>
     toSyncRow(tableName, buildNextVersion(store, id, previousById.get(id)), content),
   );
-  await writeRows(db, ownerId, rows, 'local');
+  await writeRows(store.db, store.ownerId, rows, syncState);
 }
 
 /** Changes some fields of an existing record. A draft stays a draft. */
@@ -82,19 +68,16 @@ export async function deleteRecord(store: Store, tableName: TableName, id: strin
   await saveRecord(store, tableName, id, null);
 }
 
-/** Deletes records that the caller has just read, with a constant number of statements. */
 export async function deleteRecords(
   store: Store,
   tableName: TableName,
-  records: SyncFields[],
+  records: { id: string }[],
 ): Promise<void> {
-  const rows = records.map((record) =>
-    toSyncRow(tableName, buildNextVersion(store, record.id, record), null),
-  );
-  await writeRows(store.db, store.ownerId, rows, 'local');
+  const deletions = records.map(({ id }) => ({ id, content: null }));
+  await saveRecords(store, tableName, deletions);
 }
 
-function buildNextVersion(store: Store, id: string, previous: SyncFields | undefined) {
+function buildNextVersion(store: Store, id: string, previous: RecordVersion | undefined) {
   // Later than every version that this one includes, even if the phone's clock is behind.
   const previousTimes = Object.values(previous?.versions ?? {});
   const updatedAt = Math.max(Date.now(), ...previousTimes.map((time) => time + 1));
@@ -108,20 +91,24 @@ function buildNextVersion(store: Store, id: string, previous: SyncFields | undef
   };
 }
 
-async function getTombstone(
+/** Lists the current version of each of ids, whether its record is live or deleted. */
+function listVersions(
   { db, ownerId }: Store,
   tableName: TableName,
-  id: string,
-): Promise<SyncFields | undefined> {
-  return db
-    .select()
-    .from(tombstones)
-    .where(
-      and(
-        eq(tombstones.ownerId, ownerId),
-        eq(tombstones.tableName, tableName),
-        eq(tombstones.id, id),
-      ),
-    )
-    .get();
+  ids: string[],
+): Promise<RecordVersion[]> {
+  const selectFrom = (
+    table: (typeof SYNCED_TABLES)[TableName] | typeof tombstones,
+    condition?: SQL,
+  ) => {
+    const { id, authorId, createdAt, versions } = table;
+    return db
+      .select({ id, authorId, createdAt, versions })
+      .from(table)
+      .where(and(eq(table.ownerId, ownerId), inArray(id, selectValues(ids)), condition));
+  };
+  return unionAll(
+    selectFrom(SYNCED_TABLES[tableName]),
+    selectFrom(tombstones, eq(tombstones.tableName, tableName)),
+  );
 }

@@ -67,7 +67,7 @@ export function toSyncRow<Table extends TableName>(
 }
 
 function flattenRows(rows: SyncRow[], sharedValues: Record<string, string>) {
-  return rows.map((row) => ({ ...row.content, ...row, ...sharedValues }));
+  return rows.map((row) => Object.assign({}, row.content, row, sharedValues));
 }
 
 function selectIds(rows: SyncRow[]): SQL {

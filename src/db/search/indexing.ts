@@ -27,6 +27,7 @@ export async function indexRows(db: Db, ownerId: string, rows: SyncRow[]): Promi
       return { ...document, ownerId, tableName, recordId: row.id, priority: -tableIndex, terms };
     });
     await deleteDocuments(db, isAffected);
+    if (documents.length === 0) continue;
     await replaceRows(db, searchDocuments, documents);
     // Inserting in key order is about twice as fast.
     await db.run(
