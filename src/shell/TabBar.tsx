@@ -31,31 +31,29 @@ export function TabBar({
       style={[styles.container, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}
     >
       <View role="tablist" style={styles.capsule}>
-        {TABS.filter(({ route }) => state.routeNames.includes(route)).map(
-          ({ route, key, icon }) => {
-            const isSelected = state.routes[state.index]?.name === route;
-            const color = isSelected ? 'accent' : 'muted';
-            const label = t(`tabs.${key}`);
-            return (
-              <Touchable
-                key={route}
-                role="tab"
-                aria-label={label}
-                aria-selected={isSelected}
-                // Five labels cannot grow. As in the system tab bar, a long press enlarges one.
-                accessibilityShowsLargeContentViewer
-                accessibilityLargeContentTitle={label}
-                onPress={() => navigation.navigate(route)}
-                style={[styles.tab, isSelected && styles.selectedTab]}
-              >
-                <Icon name={isSelected ? icon : `${icon}-outline`} color={color} size={24} />
-                <AppText variant="tab" color={color} allowFontScaling={false}>
-                  {label}
-                </AppText>
-              </Touchable>
-            );
-          },
-        )}
+        {TABS.map(({ route, key, icon }) => {
+          const isSelected = state.routes[state.index]?.name === route;
+          const color = isSelected ? 'accent' : 'muted';
+          const label = t(`tabs.${key}`);
+          return (
+            <Touchable
+              key={route}
+              role="tab"
+              aria-label={label}
+              aria-selected={isSelected}
+              // Five labels cannot grow. As in the system tab bar, a long press enlarges one.
+              accessibilityShowsLargeContentViewer
+              accessibilityLargeContentTitle={label}
+              onPress={() => navigation.navigate(route)}
+              style={[styles.tab, isSelected && styles.selectedTab]}
+            >
+              <Icon name={isSelected ? icon : `${icon}-outline`} color={color} size={24} />
+              <AppText variant="tab" color={color} allowFontScaling={false}>
+                {label}
+              </AppText>
+            </Touchable>
+          );
+        })}
       </View>
     </View>
   );
