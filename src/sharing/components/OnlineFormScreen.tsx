@@ -1,3 +1,4 @@
+import { Stack } from 'expo-router';
 import type { PropsWithChildren } from 'react';
 import { type Control, type FieldValues, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -66,6 +67,7 @@ export function OnlineFormScreen<Values extends FieldValues, Output>({
         </>
       }
     >
+      <Stack.Screen options={{ gestureEnabled: !isDirty }} />
       <OwnDiaryNotice />
       {children}
     </OwnDataScreen>

@@ -79,6 +79,10 @@ describe('inviting a carer', () => {
 
     expect(await screen.findByText('Leave without finishing?')).toBeVisible();
   });
+
+  it('disables the iOS back swipe once an address is typed', () => {
+    expect(screen.UNSAFE_queryAllByProps({ gestureEnabled: false })).not.toHaveLength(0);
+  });
 });
 
 describe('managing a carer', () => {
