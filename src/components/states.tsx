@@ -16,7 +16,7 @@ export function LoadingState() {
   const { tones } = useTheme();
   return (
     <ActivityIndicator
-      aria-label={t('loading')}
+      accessibilityLabel={t('loading')}
       color={tones.accent.color}
       style={{ padding: 2 * spacing.xl }}
     />

@@ -39,7 +39,7 @@ export function LifetimeField({ control }: { control: Control<SummaryFormValues>
           onPress={() => onChange(dayCount - 1)}
         />
         <Slider
-          aria-label={t('lifetimeLabel')}
+          accessibilityLabel={t('lifetimeLabel')}
           aria-valuemin={MIN_DAYS}
           aria-valuemax={MAX_DAYS}
           aria-valuenow={dayCount}

@@ -36,7 +36,7 @@ export function ScaleSlider({ control, tracker }: { control: EntryControl; track
   return (
     <View>
       <Slider
-        aria-label={t('entry.slider', { name: tracker.name, low, high })}
+        accessibilityLabel={t('entry.slider', { name: tracker.name, low, high })}
         aria-valuemin={0}
         aria-valuemax={SCALE_MAX}
         aria-valuenow={value ?? 0}
