@@ -31,6 +31,13 @@ export const common = {
     title: 'That was not saved',
     message: 'Your phone may be short of space. Free some up, then try again.',
   },
+  timeZoneChanged: {
+    title: 'Your time zone has changed',
+    message:
+      'Restart Linnet so that your diary and reminders use the local time. Everything you have saved is safe.',
+    restart: 'Restart',
+    later: 'Not now',
+  },
   crash: {
     title: 'Something went wrong',
     message: 'Everything you have saved is safe. Please try again.',

@@ -17,8 +17,10 @@ import { printer } from './printer';
 import { recorder } from './recorder';
 import { secureStorage } from './secureStorage';
 import { shareSheet } from './shareSheet';
+import { monitorTimeZone } from './timeZone';
 
 export function createDeviceServices(apiUrl: string): Services {
+  monitorTimeZone();
   return {
     ...createHttpServices(apiUrl),
     attachmentApi: createHttpAttachmentApi(),
