@@ -11,6 +11,7 @@ from linnet.accounts.router import router as accounts_router
 from linnet.attachments.router import router as attachments_router
 from linnet.auth.router import router as auth_router
 from linnet.benefits.router import router as benefits_router
+from linnet.cache_control import NoStoreMiddleware
 from linnet.conditions.router import router as conditions_router
 from linnet.errors import ErrorBody, register_error_handlers
 from linnet.fitbit.router import router as fitbit_router
@@ -44,6 +45,7 @@ def create_app() -> FastAPI:
         responses={"4XX": {"model": ErrorBody}, 503: {"model": ErrorBody}},
     )
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
+    app.add_middleware(NoStoreMiddleware)
     register_error_handlers(app)
     app.include_router(accounts_router)
     app.include_router(attachments_router)

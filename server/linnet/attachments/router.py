@@ -71,7 +71,6 @@ def download_content(
         chunks = stream_file(attachment.owner_id, attachment.id)
     encoded_name = quote(attachment.file_name, safe="")
     headers = {
-        "Cache-Control": "no-store",
         "Content-Disposition": f"attachment; filename*=UTF-8''{encoded_name}",
         "Content-Length": str(attachment.size_bytes),
         "X-Content-Type-Options": "nosniff",

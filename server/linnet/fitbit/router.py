@@ -37,7 +37,7 @@ def forward_fitbit_consent(code: str = "", state: str = "") -> RedirectResponse:
     created the URL. The app redeems code with its own session instead.
     """
     query = urlencode({"code": code, "state": state})
-    return RedirectResponse(f"{APP_RETURN_URL}?{query}", 303, {"Cache-Control": "no-store"})
+    return RedirectResponse(f"{APP_RETURN_URL}?{query}", 303)
 
 
 @router.post("/fitbit/connection", status_code=204)

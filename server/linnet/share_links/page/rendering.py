@@ -12,7 +12,6 @@ _STYLESHEET = (_PAGE_DIRECTORY / "styles.css").read_text(encoding="utf-8")
 _STYLESHEET_HASH = base64.b64encode(hashlib.sha256(_STYLESHEET.encode()).digest()).decode()
 
 _HEADERS = {
-    "Cache-Control": "no-store",
     "Content-Security-Policy": (
         f"default-src 'none'; style-src 'sha256-{_STYLESHEET_HASH}'; img-src data:; "
         "base-uri 'none'; form-action 'none'; frame-ancestors 'none'"
