@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 
 import type { ProfileContent, SharedPatient } from '@/api/generated/types.gen';
@@ -47,8 +47,10 @@ export async function createCarerDevice(
 
 /** Starts the whole app at path. Rendering the same services again is a restart. */
 export async function renderApp({ services }: Pick<TestDevice, 'services'>, path = '/') {
-  useDialog.setState({ dialog: null });
-  useToast.setState({ toast: null });
+  act(() => {
+    useDialog.setState({ dialog: null });
+    useToast.setState({ toast: null });
+  });
   renderRouter('./app', {
     initialUrl: path,
     wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
