@@ -76,6 +76,7 @@ def test_inverts_an_exclusion_criterion(line, expected):
         "Glioblastoma or grade 2 glioma that is IDH-wildtype",
         "ECOG 0-1 for subjects with sarcoma",
         "For other solid tumours: ECOG 0-1",
+        "Participants with sarcoma must have an ECOG score of 0-2",
         "Stratified by KPS 90-100 vs 60-80",
         "IDH-mutant or wildtype glioma",
         "The result of an MGMT methylation study is available",

@@ -44,6 +44,8 @@ _SUBGROUP_LIMIT = compile_pattern(
     # "For other solid tumours: ECOG 0-1", "ECOG 0-1 for patients with sarcoma"
     r"^for (?:\w+ ){0,3}(?:tumou?rs?|\w+omas?|GBM)\b",
     r"\d%? for (?:patients|participants|subjects|those) with(?:out)?\b",
+    # "Patients with sarcoma must have an ECOG of 0-2"
+    r"^(?:patient|participant|subject)s? with [^.;]{0,60}(?:tumou?rs?|omas?|GBM)\b[^.;]{0,20}must",
     # "KPS 90-100 vs 70-80"
     r"\d (?:vs|versus)\b",
 )
