@@ -56,6 +56,16 @@ describe('for a carer', () => {
     await renderApp(device);
   }
 
+  it('does not say that nothing is due before the first pull', async () => {
+    const device = await createCarerDevice({ areas: ['medications'], permission: 'read' });
+    device.services.syncApi.errorCode = 'network';
+
+    await renderApp(device);
+
+    await screen.findByText(/Their diary is on its way/);
+    expect(screen.queryByText('Nothing due today')).toBeNull();
+  });
+
   it('shows doses without a control that changes them', async () => {
     await openHome({ areas: ['medications'], permission: 'add' });
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { NextAppointmentSection } from '@/appointments/components/NextAppointmentSection';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
+import { Notice } from '@/components/Notice';
 import { TabHeader } from '@/components/screen/headers';
 import { Screen } from '@/components/screen/Screen';
 import { QueryState } from '@/components/states';
@@ -19,6 +20,7 @@ import { usePatient } from '@/session/PatientContext';
 import { useLocalSetting } from '@/session/useLocalSetting';
 import { PatientPicker } from '@/sharing/components/PatientPicker';
 import { SyncBanner } from '@/sync/components/SyncBanner';
+import { useHasPulled } from '@/sync/hooks';
 import { requestSync } from '@/sync/syncStatus';
 import { QuickLogSection } from '@/trackers/components/QuickLogSection';
 import { SeizureTimerBanner } from '@/trackers/seizures/SeizureTimerBanner';
@@ -90,7 +92,12 @@ function OwnSections({ now }: { now: number }) {
 }
 
 function SharedSections({ now }: { now: number }) {
+  const { t } = useTranslation('sync');
   const { canRead } = usePatient();
+  const hasPulled = useHasPulled().data;
+  // Without rows, the sections would say that no dose is due.
+  if (hasPulled === undefined) return null;
+  if (!hasPulled) return <Notice icon="cloud-download-outline" message={t('sharedDiaryPending')} />;
   return (
     <>
       {canRead('medications') && <TodayDosesSection now={now} />}

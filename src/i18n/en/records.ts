@@ -20,5 +20,6 @@ export const records = {
     title: 'You can look, but not change this',
     message: 'Only the person whose diary this is can change it.',
   },
-  deleteMessage: 'Any attached files will be deleted too. This cannot be undone.',
+  deleteMessage: 'This cannot be undone.',
+  deleteWithFilesMessage: 'Any attached files will be deleted too. This cannot be undone.',
 } as const;

@@ -19,6 +19,7 @@ export const sync = {
     reviewMessage: 'Nothing has been lost.',
     reviewAction: 'Review',
   },
+  sharedDiaryPending: 'Their diary is on its way to this phone. It needs internet the first time.',
   downloading: 'Getting your diary',
   downloadingMessage: 'This usually takes a few seconds.',
 } as const;

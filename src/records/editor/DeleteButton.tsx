@@ -45,7 +45,7 @@ export function DeleteButton({ draft, title, choices, afterDelete }: DeleteButto
     const offeredChoices = choices ?? [{ label: t('common:delete'), recordIds: [draft.recordId] }];
     const chosenLabel = await showDialog({
       title,
-      message: t('deleteMessage'),
+      message: t(draft.tableName === 'conditions' ? 'deleteMessage' : 'deleteWithFilesMessage'),
       choices: [
         ...offeredChoices.map(({ label }, index) => ({
           value: label,

@@ -7,7 +7,7 @@ import { confirmDestructiveAction } from '@/components/overlays/dialog';
 import { showToast } from '@/components/overlays/toast';
 import { goBack, StackHeader } from '@/components/screen/headers';
 import { Screen } from '@/components/screen/Screen';
-import { QueryState } from '@/components/states';
+import { LoadingState, QueryState } from '@/components/states';
 import { useLocalMutation } from '@/session/localData';
 
 import { RunningTimer } from '../seizures/RunningTimer';
@@ -36,6 +36,16 @@ export function SeizureTimerScreen() {
       confirmLabel: t('timer.discardConfirm'),
     });
     if (isConfirmed) clearMutation.mutate(undefined, { onSuccess: goBack });
+  }
+
+  // The timer's query becomes null just before the screen closes.
+  const isClosing = stopMutation.isPending || clearMutation.isPending || Boolean(stopMutation.data);
+  if (query.data === null && isClosing) {
+    return (
+      <Screen header={<StackHeader title={t('timer.title')} />}>
+        <LoadingState />
+      </Screen>
+    );
   }
 
   return (
