@@ -13,6 +13,9 @@ const LAYOUT_DELAY_MS = 350;
  */
 export async function captureScreen(page: Page, name: string) {
   await page.waitForTimeout(LAYOUT_DELAY_MS);
+  const spinners = page.getByRole('progressbar').filter({ has: page.locator('svg') });
+  await expect(spinners).toHaveCount(0);
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
   const images = [await page.screenshot({ path: `${OUTPUT_DIRECTORY}/light/${name}.png` })];
   await checkAccessibility(page, name);
 
