@@ -8,6 +8,7 @@ import type { Action } from './Button';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Touchable } from './Touchable';
+import { useIsNarrowLayout } from './useIsNarrowLayout';
 
 interface OptionCardProps extends Action {
   role?: 'radio' | 'checkbox';
@@ -33,6 +34,7 @@ export function OptionCard({
   onPress,
 }: OptionCardProps) {
   const styles = useStyles();
+  const isNarrow = useIsNarrowLayout();
   return (
     <Touchable
       role={role}
@@ -40,7 +42,7 @@ export function OptionCard({
       onPress={() => onPress()}
       style={[styles.card, isSelected && styles.selected]}
     >
-      {icon && <IconTile icon={icon} tone={tone} />}
+      {icon && !isNarrow && <IconTile icon={icon} tone={tone} />}
       <View style={styles.text}>
         <AppText variant="label">{label}</AppText>
         {!!description && (

@@ -9,6 +9,7 @@ import { createThemedStyles } from '@/theme/useTheme';
 
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
+import { useIsNarrowLayout } from '../useIsNarrowLayout';
 
 export interface SheetPanelProps extends PropsWithChildren {
   title: string;
@@ -20,6 +21,7 @@ export function SheetPanel({ title, onClose, children }: SheetPanelProps) {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   const styles = useStyles();
+  const titleVariant = useIsNarrowLayout() ? 'secondaryLabel' : 'section';
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -32,7 +34,7 @@ export function SheetPanel({ title, onClose, children }: SheetPanelProps) {
           contentContainerStyle={[styles.content, { paddingBottom: bottom + spacing.lg }]}
         >
           <View style={styles.header}>
-            <AppText role="heading" variant="section" style={styles.title}>
+            <AppText role="heading" variant={titleVariant} style={styles.title}>
               {title}
             </AppText>
             <IconButton icon="close" label={t('close')} onPress={onClose} />
@@ -61,5 +63,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   content: { padding: spacing.lg, gap: spacing.md },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
 }));

@@ -29,7 +29,7 @@ export function TabHeader({ title, overline, children }: TabHeaderProps) {
           {title}
         </AppText>
       </View>
-      <WrapRow style={styles.buttons}>{children}</WrapRow>
+      {!!children && <WrapRow style={styles.buttons}>{children}</WrapRow>}
     </WrapRow>
   );
 }
@@ -73,7 +73,7 @@ export function goBack(): void {
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  tabTitle: { flexGrow: 1, flexShrink: 1 },
+  tabTitle: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
   stackHeader: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   stackTitle: { flex: 1, minWidth: 0 },
   buttons: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, maxWidth: '100%' },
