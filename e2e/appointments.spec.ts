@@ -137,10 +137,13 @@ test('one form adds 100 visits, which the Diary renders as it scrolls', async ({
   await pressButton(page, 'Save');
 
   const rows = page.getByRole('button', { name: 'Physiotherapy' });
+  await rows.first().waitFor();
+  // A browser gives rows under the editor no height, so FlashList has pooled a cell for each.
+  await page.reload();
   await rows.first().hover();
   await expect(async () => {
     await page.mouse.wheel(0, 2_000);
     await expect(rows.filter({ hasText: /^19\s*Jun/ })).toBeVisible({ timeout: 500 });
   }).toPass({ intervals: [0] });
-  await expect.poll(() => rows.count()).toBeLessThan(50);
+  await expect.poll(() => rows.count()).toBeLessThan(30);
 });
