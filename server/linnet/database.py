@@ -11,6 +11,8 @@ from sqlalchemy.orm import DeclarativeBase, Session
 
 from linnet.settings import DatabaseSettings
 
+POOL_SIZE = 10
+MAX_POOL_OVERFLOW = 10
 _AFTER_COMMIT_KEY = "after_commit_callbacks"
 
 
@@ -40,7 +42,13 @@ class Base(DeclarativeBase):
 def get_engine() -> Engine:
     url = make_url(DatabaseSettings().database_url).set(drivername="postgresql+psycopg")
     # hide_parameters keeps health text out of logged exceptions.
-    return create_engine(url, pool_size=10, pool_pre_ping=True, hide_parameters=True)
+    return create_engine(
+        url,
+        pool_size=POOL_SIZE,
+        max_overflow=MAX_POOL_OVERFLOW,
+        pool_pre_ping=True,
+        hide_parameters=True,
+    )
 
 
 @contextmanager
@@ -63,4 +71,8 @@ def provide_session() -> Iterator[Session]:
 
 
 # scope="function" commits before the response is sent, so a failed commit is never a 200.
-SessionDep = Annotated[Session, Depends(provide_session, scope="function")]
+# A route holds its connection while it waits for a thread to serialise its response. Without
+# max_concurrency, routes could hold every connection while every thread waits for one.
+SessionDep = Annotated[
+    Session, Depends(provide_session, scope="function", max_concurrency=POOL_SIZE)
+]

@@ -21,8 +21,7 @@ def get_auth_session(
 ) -> AuthSession:
     if credentials is None:
         raise UnauthenticatedError("Authorization header with a bearer token is required")
-    # Not SessionDep: a request that holds a connection while it waits for its next worker thread
-    # deadlocks with the threads that wait for a connection.
+    # Not SessionDep, which would hold a connection for the whole of an upload.
     with open_session() as session:
         return authenticate_token(session, credentials.credentials)
 
