@@ -10,9 +10,10 @@ from typing import Any
 from uuid import UUID, uuid4
 
 import httpx
+from pydantic import BaseModel
 from websockets import WebSocketException, connect
 
-from benchmarks.history import build_content
+from benchmarks.history import build_content, build_pdf_attachment
 from faults.deployment import API_PORTS
 from linnet.clock import get_current_time, to_epoch_milliseconds
 from linnet.records.table_names import TableName
@@ -38,9 +39,10 @@ class Phone:
         self._pending_files: dict[str, bytes] = {}
 
     def add_record(self) -> None:
-        parent_id = self._add_row(
+        treatment = build_content(
             TableName.TREATMENTS, kind="other", title="Physiotherapy", start_date="2027-01-08"
         )
+        parent_id = self._add_row(TableName.TREATMENTS, treatment)
         if random.random() < ATTACHMENT_PROBABILITY:
             self._add_attachment(parent_id)
 
@@ -74,21 +76,11 @@ class Phone:
 
     def _add_attachment(self, parent_id: str) -> None:
         content = b"%PDF-" + random.randbytes(FILE_BYTE_COUNT)
-        attachment_id = self._add_row(
-            TableName.ATTACHMENTS,
-            parent_type="treatment",
-            parent_id=parent_id,
-            kind="pdf",
-            title="Letter",
-            file_name="letter.pdf",
-            mime_type="application/pdf",
-            size_bytes=len(content),
-            content_sha256=hashlib.sha256(content).hexdigest(),
-            upload_state="pending",
-        )
+        attachment = build_pdf_attachment(parent_id, content)
+        attachment_id = self._add_row(TableName.ATTACHMENTS, attachment)
         self._pending_files[attachment_id] = content
 
-    def _add_row(self, table: TableName, **values: object) -> str:
+    def _add_row(self, table: TableName, content: BaseModel) -> str:
         row_id = str(uuid4())
         instant = to_epoch_milliseconds(get_current_time())
         self._pending_rows.append(
@@ -100,7 +92,7 @@ class Phone:
                 "updatedAt": instant,
                 "deviceId": self._device_id,
                 "versions": {self._device_id: instant},
-                "content": build_content(table, **values).model_dump(mode="json"),
+                "content": content.model_dump(mode="json"),
             }
         )
         return row_id
