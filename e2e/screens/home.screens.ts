@@ -34,6 +34,19 @@ test('home of a patient', async ({ page }) => {
   await captureScreen(page, 'doses-by-day');
 });
 
+test('home of a carer before the first pull', async ({ page }) => {
+  // The account's own rows are pulled first.
+  let accountId: string | null = null;
+  await page.route('**/sync/pull?*', (route) => {
+    const patientId = new URL(route.request().url()).searchParams.get('patientId');
+    accountId ??= patientId;
+    return patientId === accountId ? route.continue() : route.abort();
+  });
+  await signIn(page, SEEDED_CARER);
+  await page.getByText('Their diary is on its way').waitFor();
+  await captureScreen(page, 'home-carer-first-pull');
+});
+
 test('home of a carer', async ({ page }) => {
   await signIn(page, SEEDED_CARER);
   await page.getByRole('button', { name: /^Dexamethasone/ }).waitFor();
